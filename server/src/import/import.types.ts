@@ -1,0 +1,64 @@
+import type { Pool } from 'pg';
+
+/** Text by field name. A field that is empty in the source is absent. */
+export type FieldValues<Field extends string> = Partial<Record<Field, string>>;
+
+/** The intermediate record that every parser returns. */
+export interface SourceRow<Field extends string> {
+  /** Locates the row in messages, such as `row 12`. */
+  label: string;
+  values: FieldValues<Field>;
+  /** Set when the parser already found the row invalid. */
+  problem?: string;
+}
+
+export interface ParsedSource<Row> {
+  rows: Row[];
+  /** Information for the operator that does not affect the exit status. */
+  notices: string[];
+}
+
+export interface SiteReference {
+  siteName: string;
+  town?: string;
+}
+
+/** An invalid row. `id`, or else `site`, identifies the published records that must stay. */
+export interface SkippedRow {
+  label: string;
+  problem: string;
+  id?: string;
+  site?: SiteReference;
+}
+
+/** The properties of an event or article that storage decisions depend on. */
+export interface ImportRecord {
+  id: string;
+  siteName?: string;
+  lat?: number;
+  lng?: number;
+  startsAt?: string;
+}
+
+/** The validated content of one source. */
+export interface ImportBatch<ContentRecord extends ImportRecord = ImportRecord> {
+  records: ContentRecord[];
+  skippedRows: SkippedRow[];
+  notices: string[];
+  /** Ids of the events that the source marks as cancelled. */
+  cancelledIds?: string[];
+  /** Published news older than this timestamp stays, although the source no longer lists it. */
+  retainBefore?: number;
+}
+
+export interface ChangeCounts {
+  added: number;
+  changed: number;
+  removed: number;
+  unchanged: number;
+}
+
+/** Provides the database on demand, so that a dry run without geocoding needs none. */
+export type PoolRunner = <Result>(
+  callback: (pool: Pool, config: { defaultCountryCode: string | null }) => Promise<Result>,
+) => Promise<Result>;

@@ -1,0 +1,10 @@
+/** Caches the results of `compute` by argument. Schedules repeat their dates, times and sites. */
+export function memoize<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
+  const cache = new Map<Key, Value>();
+  return (key) => {
+    if (!cache.has(key)) {
+      cache.set(key, compute(key));
+    }
+    return cache.get(key) as Value;
+  };
+}
