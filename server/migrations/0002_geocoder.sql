@@ -29,9 +29,11 @@ CREATE TABLE town_names (
   PRIMARY KEY (name_key, town_id)
 );
 CREATE INDEX town_names_country ON town_names (country_code);
-CREATE INDEX town_names_prefix ON town_names (length(name_key), name_key) WHERE allows_fuzzy_match;
+-- The included columns let the search for near spellings use index-only scans.
+CREATE INDEX town_names_prefix ON town_names (length(name_key), name_key)
+  INCLUDE (town_id, is_primary) WHERE allows_fuzzy_match;
 CREATE INDEX town_names_suffix ON town_names (length(name_key), reverse(name_key))
-  WHERE allows_fuzzy_match;
+  INCLUDE (name_key, town_id, is_primary) WHERE allows_fuzzy_match;
 
 CREATE TABLE postal_codes (
   postal_code_key text COLLATE "C" NOT NULL,
@@ -61,3 +63,6 @@ CREATE TABLE addresses (
   lng double precision NOT NULL,
   PRIMARY KEY (street_key, lat, lng, house_number_key)
 );
+
+-- Street search falls back to the addresses of the events around a town.
+CREATE INDEX events_position ON events (lat, lng) WHERE NOT is_location_approximate;

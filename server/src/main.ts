@@ -23,6 +23,7 @@ async function runServer(): Promise<void> {
   const pool = createPool(databaseUrl, {
     connectionTimeoutMs: CONNECTION_TIMEOUT_MS,
     queryTimeoutMs: QUERY_TIMEOUT_MS,
+    shouldReusePlans: true,
   });
   const app = createApp({ pool, logger, defaultCountryCode, trustProxy, getCurrentTime: Date.now });
   const server = createHttpServer(app);

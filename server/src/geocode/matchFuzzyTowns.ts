@@ -22,6 +22,15 @@ function getMaxEditDistance(length: number): number {
   return length < MIN_LENGTH_FOR_TWO_EDITS ? 1 : 2;
 }
 
+function listTranspositions(letters: string[]): string[] {
+  return letters.slice(1).map((letter, index) =>
+    letters
+      .toSpliced(index + 1, 1)
+      .toSpliced(index, 0, letter)
+      .join(''),
+  );
+}
+
 function createFuzzyNameQuery(nameKey: string): FuzzyNameQuery {
   const letters = [...nameKey];
   const maxEditDistance = getMaxEditDistance(letters.length);
@@ -36,12 +45,7 @@ function createFuzzyNameQuery(nameKey: string): FuzzyNameQuery {
     ),
     prefix: letters.slice(0, Math.floor(affixLength)).join(''),
     suffix: letters.slice(-Math.ceil(affixLength)).join(''),
-    transpositions: letters.slice(1).map((letter, index) =>
-      letters
-        .toSpliced(index + 1, 1)
-        .toSpliced(index, 0, letter)
-        .join(''),
-    ),
+    transpositions: maxEditDistance > 0 ? listTranspositions(letters) : [],
   };
 }
 

@@ -26,8 +26,9 @@ function createProximityCondition(table: string, degrees: number): string {
  * and house number when there are any. An address without a town belongs to the towns near it.
  */
 export async function selectAddresses(pool: Pool, queries: AddressQuery[]): Promise<Address[][]> {
-  const { rows } = await pool.query<{ addresses: Address[] }>(
-    `SELECT (
+  const { rows } = await pool.query<{ addresses: Address[] }>({
+    name: 'selectAddresses',
+    text: `SELECT (
        SELECT coalesce(json_agg(best ORDER BY lat, lng), '[]') FROM (
          SELECT street, lat, lng,
            CASE WHEN house_number_key = nullif("houseNumberKey", '') THEN house_number END
@@ -49,8 +50,8 @@ export async function selectAddresses(pool: Pool, queries: AddressQuery[]): Prom
        "postalCodeKey" text, lat float8, lng float8
      )
      ORDER BY ordinal`,
-    [JSON.stringify(queries.map((query, ordinal) => ({ ...query, ordinal })))],
-  );
+    values: [JSON.stringify(queries.map((query, ordinal) => ({ ...query, ordinal })))],
+  });
   return rows.map((row) => row.addresses);
 }
 
@@ -59,12 +60,13 @@ export async function selectEventSites(
   pool: Pool,
   origin: Coordinates,
 ): Promise<(Coordinates & { address: string; town: string })[]> {
-  const { rows } = await pool.query(
-    `SELECT DISTINCT address, town, events.lat, events.lng
+  const { rows } = await pool.query({
+    name: 'selectEventSites',
+    text: `SELECT DISTINCT address, town, events.lat, events.lng
      FROM events, (SELECT $1::float8 AS lat, $2::float8 AS lng) AS origin
      WHERE NOT is_location_approximate AND ${createProximityCondition('events', 0.3)}
      ORDER BY address, town, events.lat, events.lng`,
-    [origin.lat, origin.lng],
-  );
+    values: [origin.lat, origin.lng],
+  });
   return rows;
 }

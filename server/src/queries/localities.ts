@@ -1,5 +1,5 @@
 import type { Coordinates } from '@dropby/feed-schema';
-import type { Pool } from 'pg';
+import type { Pool, QueryConfig } from 'pg';
 import type { FuzzyMatch, Locality, LocalityIndex } from '../geocode/geocode.types';
 import { groupBy } from '../groupBy';
 
@@ -17,9 +17,12 @@ export interface FuzzyNameQuery {
 
 /** The postal codes of a large city extend this far from its centre. */
 const SAME_TOWN_DEGREES = 0.5;
+const MAX_CODE_POINT = '\u{10FFFF}';
 
 const SHARED_COLUMNS = `name, country_code AS "countryCode", region_code AS "regionCode",
   region_name AS "regionName", subregion_name AS "subregionName"`;
+
+const SELECT_NAMES = 'SELECT name_key, town_id, is_primary FROM town_names';
 
 const SELECT_TOWNS = `
   SELECT name_key AS key, ${SHARED_COLUMNS}, id AS "townId", population,
@@ -30,7 +33,7 @@ const POSTAL_CODE_COLUMNS = `${SHARED_COLUMNS}, NULL::integer AS "townId", 0 AS 
 
 async function selectIndex(
   pool: Pool,
-  sql: string,
+  statement: QueryConfig,
   keys: string[],
   countryCode: string | null,
 ): Promise<LocalityIndex> {
@@ -38,7 +41,7 @@ async function selectIndex(
     return new Map();
   }
   const parameters = [[...new Set(keys)], countryCode];
-  const { rows } = await pool.query<Locality & { key: string }>(sql, parameters);
+  const { rows } = await pool.query<Locality & { key: string }>(statement, parameters);
   return groupBy(rows, (row) => row.key);
 }
 
@@ -48,22 +51,20 @@ export function selectTownsByName(
   nameKeys: string[],
   countryCode: string | null,
 ): Promise<LocalityIndex> {
-  const sql = `
-    WITH names AS (
-      SELECT name_key, town_id, is_primary FROM town_names WHERE name_key = ANY($1)
-    )
+  const text = `
+    WITH names AS (${SELECT_NAMES} WHERE name_key = ANY($1))
     ${SELECT_TOWNS} FROM names JOIN towns ON id = town_id
     WHERE $2::text IS NULL OR country_code = $2
     UNION ALL
     SELECT name_key, ${POSTAL_CODE_COLUMNS}, NULL, lat, lng
     FROM postal_codes
     WHERE name_key = ANY($1) AND ($2::text IS NULL OR country_code = $2) AND NOT EXISTS (
-      SELECT FROM names JOIN towns ON id = town_id
+      SELECT FROM town_names JOIN towns ON id = town_id
       WHERE name_key = postal_codes.name_key
         AND point(lng, lat) <-> point(postal_codes.lng, postal_codes.lat) < ${SAME_TOWN_DEGREES}
     )
     ORDER BY population DESC, lat, lng`;
-  return selectIndex(pool, sql, nameKeys, countryCode);
+  return selectIndex(pool, { name: 'selectTownsByName', text }, nameKeys, countryCode);
 }
 
 export function selectPostalCodes(
@@ -71,12 +72,17 @@ export function selectPostalCodes(
   postalCodeKeys: string[],
   countryCode: string | null,
 ): Promise<LocalityIndex> {
-  const sql = `
+  const text = `
     SELECT postal_code_key AS key, ${POSTAL_CODE_COLUMNS}, postal_code AS "postalCode", lat, lng
     FROM postal_codes
     WHERE postal_code_key = ANY($1) AND ($2::text IS NULL OR country_code = $2)
     ORDER BY country_code, name_key`;
-  return selectIndex(pool, sql, postalCodeKeys, countryCode);
+  return selectIndex(pool, { name: 'selectPostalCodes', text }, postalCodeKeys, countryCode);
+}
+
+/** A range, because a generic plan cannot use an index for `LIKE` or `^@` with a parameter. */
+function createPrefixCondition(expression: string, prefix: string): string {
+  return `${expression} BETWEEN ${prefix} AND ${prefix} || '${MAX_CODE_POINT}'`;
 }
 
 /** Returns towns with a name that starts with `nameKey` or is a near spelling of it. */
@@ -84,22 +90,25 @@ export async function selectTownsByFuzzyName(
   pool: Pool,
   query: FuzzyNameQuery,
 ): Promise<FuzzyMatch[]> {
-  const { rows } = await pool.query(
-    `WITH names AS MATERIALIZED (
-       SELECT name_key, town_id, is_primary, CASE
-         WHEN name_key ^@ $1 OR name_key = ANY($5) THEN (name_key <> $1)::integer
-         ELSE levenshtein_less_equal(name_key, $1, $2)
-       END AS edit_distance
-       FROM town_names
-       WHERE allows_fuzzy_match AND (
-         name_key ^@ $1 OR name_key = ANY($5)
-         OR (length(name_key) = ANY($6) AND name_key ^@ $3)
-         OR (length(name_key) = ANY($6) AND reverse(name_key) ^@ reverse($4))
-       )
-     )
-     ${SELECT_TOWNS}, edit_distance AS "editDistance"
-     FROM names JOIN towns ON id = town_id WHERE edit_distance <= $2 OR name_key ^@ $1 ORDER BY id`,
-    [
+  const selectNames = `${SELECT_NAMES} WHERE allows_fuzzy_match`;
+  const isNearSpelling = `length(name_key) = ANY($6)
+    AND levenshtein_less_equal(name_key, $1, $2) <= $2`;
+  const { rows } = await pool.query({
+    name: 'selectTownsByFuzzyName',
+    text: `
+      WITH names AS (
+        ${selectNames} AND ${createPrefixCondition('name_key', '$1')}
+        UNION ${selectNames} AND name_key = ANY($5)
+        UNION ${selectNames} AND ${isNearSpelling} AND ${createPrefixCondition('name_key', '$3')}
+        UNION ${selectNames} AND ${isNearSpelling}
+          AND ${createPrefixCondition('reverse(name_key)', 'reverse($4)')}
+      )
+      ${SELECT_TOWNS}, CASE
+        WHEN name_key ^@ $1 OR name_key = ANY($5) THEN (name_key <> $1)::integer
+        ELSE levenshtein(name_key, $1)
+      END AS "editDistance"
+      FROM names JOIN towns ON id = town_id ORDER BY id`,
+    values: [
       query.nameKey,
       query.maxEditDistance,
       query.prefix,
@@ -107,7 +116,7 @@ export async function selectTownsByFuzzyName(
       query.transpositions,
       query.lengths,
     ],
-  );
+  });
   return rows;
 }
 

@@ -146,6 +146,7 @@ it.each([
   "'; DROP TABLE towns; --",
   '9999999',
   'donate',
+  'Wein',
   'zwrykh',
   'where can I give blood',
   'Calle de Madrid',
