@@ -56,7 +56,11 @@ function convertBoundary({ field, text, date, time }: Boundary, zone?: TimeZone)
 function createPeriod(start: Boundary, end: Boundary, zone?: TimeZone): EventPeriod {
   const startTime =
     resolveStartTime({ start: start.time, end: end.time }) ??
-    rejectField(start.field, 'a start with am or pm, or a 24-hour time such as 06:00', start.text);
+    rejectField(
+      start.field,
+      'a start with am or pm, or 24-hour times such as 06:00-20:00',
+      start.text,
+    );
   const endTime = { offset: startTime.offset, ...end.time };
   const startTimestamp = convertBoundary({ ...start, time: startTime }, zone);
   const endTimestamp = convertBoundary({ ...end, time: endTime }, zone);

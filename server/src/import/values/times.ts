@@ -4,8 +4,8 @@ import { memoize } from '../memoize';
 export interface ClockTime {
   /** Milliseconds since midnight. */
   timeOfDay: number;
-  /** `unmarked` is an hour from 1 to 12 with neither a leading zero nor am or pm. */
-  notation: '24-hour' | '12-hour' | 'unmarked';
+  /** Without am or pm, an hour from 1 to 12 is `unmarked`, and from 01 to 09 `zero-padded`. */
+  notation: '24-hour' | '12-hour' | 'unmarked' | 'zero-padded';
   /** Milliseconds ahead of UTC, when the text states it. */
   offset?: number;
 }
@@ -18,6 +18,7 @@ interface TimeRange {
 const NOON_MS = 12 * HOUR_MS;
 const EARLIEST_PLAUSIBLE_START_MS = 6 * HOUR_MS;
 const EARLIEST_USUAL_START_MS = 7 * HOUR_MS;
+const LATEST_USUAL_END_MS = 22 * HOUR_MS;
 const MAX_HOURS_LENGTH = 200;
 
 const TIME_SUFFIX = String.raw`[ap]\.? ?m\.?|hrs|uhr|h`;
@@ -38,6 +39,26 @@ const TIME_RANGE = new RegExp(
 );
 const RANGE_SEPARATORS = /[ ,;/&+|]|\b(and|from|y|et|und)\b/gi;
 
+function getHourNotation(hour: string): ClockTime['notation'] {
+  if (/^0[1-9]$/.test(hour)) {
+    return 'zero-padded';
+  }
+  return /^([1-9]|1[0-2])$/.test(hour) ? 'unmarked' : '24-hour';
+}
+
+function mayLackPm({ notation }: ClockTime): boolean {
+  return notation === 'unmarked' || notation === 'zero-padded';
+}
+
+/** The second range of `10-13, 7-9` or `09:00-12:00, 01:00-05:00` probably lacks its "pm". */
+function isEarlyRangeOutOfOrder({ start, end }: TimeRange, previousRange?: TimeRange): boolean {
+  return (
+    start.timeOfDay < (previousRange?.start.timeOfDay ?? 0) &&
+    mayLackPm(end) &&
+    end.timeOfDay + NOON_MS <= LATEST_USUAL_END_MS
+  );
+}
+
 /** Parses a time with an optional zone. A zone abbreviation other than UTC gives no offset. */
 export const parseClockTime = memoize((text: string): ClockTime | undefined => {
   const numericText = text.replace(/^(12 ?)?noon/i, '12pm').replace(/^(12 ?)?midnight/i, '12am');
@@ -49,7 +70,7 @@ export const parseClockTime = memoize((text: string): ClockTime | undefined => {
   const time: ClockTime = {
     timeOfDay:
       Number(hour) * HOUR_MS + Number(minute) * MINUTE_MS + Math.round(Number(second) * 1000),
-    notation: /^([1-9]|1[0-2])$/.test(hour) ? 'unmarked' : '24-hour',
+    notation: getHourNotation(hour),
   };
   // In "14:00 pm" the suffix is redundant.
   if (/^[ap]/i.test(suffix) && Number(hour) <= 12) {
@@ -83,7 +104,7 @@ export const parseTimeRanges = memoize((text: string): TimeRange[] | undefined =
   for (const [, startText, endText] of text.matchAll(TIME_RANGE)) {
     const start = parseClockTime(`${startText} ${zone}`.trim());
     const end = parseClockTime(`${endText} ${zone}`.trim());
-    if (!start || !end) {
+    if (!start || !end || isEarlyRangeOutOfOrder({ start, end }, ranges.at(-1))) {
       return undefined;
     }
     ranges.push({ start, end });
@@ -92,23 +113,25 @@ export const parseTimeRanges = memoize((text: string): TimeRange[] | undefined =
 });
 
 /**
- * Returns the start of a range, taking the afternoon from the end in `2-6pm`. Returns undefined
- * for `2:00-6:00`, which is more likely an afternoon without its "pm" than a night.
+ * Returns the start of a range, taking the afternoon from the end in `2-6pm` and `02:00-06:00 PM`.
+ * Returns undefined for `2:00-6:00`, which is more likely an afternoon without "pm" than a night.
  */
 export function resolveStartTime({ start, end }: TimeRange): ClockTime | undefined {
-  if (start.notation !== 'unmarked') {
+  if (!mayLackPm(start)) {
     return start;
   }
   const afternoonTime = (start.timeOfDay % NOON_MS) + NOON_MS;
   const fitsAfternoon = afternoonTime < (end.timeOfDay || DAY_MS);
-  const isUsualMorning = start.timeOfDay >= EARLIEST_USUAL_START_MS && start.timeOfDay < NOON_MS;
   if (end.notation === '12-hour' && fitsAfternoon) {
-    // "8-9pm" may last one hour or thirteen.
-    return isUsualMorning ? undefined : { ...start, timeOfDay: afternoonTime };
+    // "8-9pm" may last one hour or thirteen, and "06:00-8pm" two or fourteen.
+    const earliestMorning =
+      start.notation === 'zero-padded' ? EARLIEST_PLAUSIBLE_START_MS : EARLIEST_USUAL_START_MS;
+    const fitsMorning = start.timeOfDay >= earliestMorning && start.timeOfDay < NOON_MS;
+    return fitsMorning ? undefined : { ...start, timeOfDay: afternoonTime };
   }
   const endMayLackPm = end.notation === 'unmarked' && end.timeOfDay < NOON_MS;
-  const startMayLackPm =
+  const isImplausiblyEarly =
     (endMayLackPm && start.timeOfDay < EARLIEST_USUAL_START_MS) ||
     (fitsAfternoon && start.timeOfDay < EARLIEST_PLAUSIBLE_START_MS);
-  return startMayLackPm ? undefined : start;
+  return start.notation === 'unmarked' && isImplausiblyEarly ? undefined : start;
 }
