@@ -35,9 +35,11 @@ export interface SkippedRow {
 export interface ImportRecord {
   id: string;
   siteName?: string;
+  town?: string;
   lat?: number;
   lng?: number;
   startsAt?: string;
+  timeZone?: string | null;
 }
 
 /** The validated content of one source. */

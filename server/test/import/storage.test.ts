@@ -138,6 +138,19 @@ describe('a renamed site', () => {
     expect(log).toContain('0 added, 1 changed, 0 removed');
   });
 
+  it.each([{ hours: '10-14' }, { lat: '48.401' }])(
+    'keeps its id through a later change to %j',
+    async (row) => {
+      await importContent(createCsv({ venue: 'Tow Hall' }));
+      const [{ id: expectedId }] = await selectRows('events');
+      await importContent(createCsv({}));
+
+      await importContent(createCsv(row));
+
+      expect(await selectRows('events')).toMatchObject([{ id: expectedId }]);
+    },
+  );
+
   it.each([
     ['another position', [{ venue: 'Library', lat: '48.5' }]],
     ['an id of its own', [{ venue: 'Library', id: '7' }]],

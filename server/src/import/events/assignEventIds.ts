@@ -3,7 +3,7 @@ import { appendIdSuffix, createBaseId } from '../recordIds';
 import { compareText } from '../values/text';
 import { formatInstant } from '../values/timeZones';
 import type { EventPeriod, EventRecord, EventRow, LocatedDraft } from './event.types';
-import { getSiteKey, getSiteName } from './sites';
+import { getSiteDayKey, getSiteName } from './sites';
 
 /** One period of one row. */
 interface Occurrence {
@@ -29,8 +29,7 @@ function createOccurrences(draft: LocatedDraft, source: string): Occurrence[] {
   const rowId = getRowId(row, source);
 
   return draft.periods.map((period, periodIndex) => {
-    const id =
-      rowId ?? createBaseId(source, `${getSiteKey({ siteName, town })}|${period.localDate}`);
+    const id = rowId ?? createBaseId(source, getSiteDayKey({ siteName, town }, period.localDate));
     const record: EventRecord = {
       id: rowId && periodIndex > 0 ? appendIdSuffix(id, periodIndex + 1) : id,
       siteName,

@@ -1,6 +1,9 @@
-import type { SiteReference } from '../import.types';
+import type { ImportRecord, SiteReference } from '../import.types';
 import { normalizeName } from '../values/text';
+import { getIanaZone, getLocalDate, UTC_ZONE, type WallTime } from '../values/timeZones';
 import type { EventRow } from './event.types';
+
+type DatedRecord = Omit<ImportRecord, 'startsAt'> & { startsAt?: string | Date };
 
 export function getSiteName({ values }: EventRow): string | undefined {
   return values.siteName ?? values.address ?? values.town;
@@ -8,4 +11,15 @@ export function getSiteName({ values }: EventRow): string | undefined {
 
 export function getSiteKey({ siteName, town = '' }: SiteReference): string {
   return `${normalizeName(siteName)}|${normalizeName(town)}`;
+}
+
+export function getSiteDayKey(site: SiteReference, localDate: WallTime): string {
+  return `${getSiteKey(site)}|${localDate}`;
+}
+
+/** Returns the site and day of an incoming or published event, whichever id it has. */
+export function getRecordSiteDayKey(record: DatedRecord): string {
+  const { siteName = '', town, startsAt = 0, timeZone } = record;
+  const zone = timeZone ? getIanaZone(timeZone) : UTC_ZONE;
+  return getSiteDayKey({ siteName, town }, getLocalDate(new Date(startsAt).getTime(), zone));
 }

@@ -9,6 +9,7 @@ export interface PublishedRecord {
   lat?: number;
   lng?: number;
   startsAt?: Date;
+  timeZone?: string | null;
   publishedAt?: Date;
 }
 
@@ -40,7 +41,7 @@ export const CONTENT_TABLES: Record<ContentKind, ContentTable> = {
     },
     publishedRecordsQuery: `
       SELECT id, ends_at > now() AS "isGuarded", site_name AS "siteName", town, lat, lng,
-        starts_at AS "startsAt"
+        starts_at AS "startsAt", time_zone AS "timeZone"
       FROM events WHERE source = $1 ORDER BY starts_at`,
     guardedRecordsName: 'upcoming events',
   },

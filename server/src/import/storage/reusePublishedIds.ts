@@ -1,4 +1,5 @@
 import { groupBy } from '../../groupBy';
+import { getRecordSiteDayKey } from '../events/sites';
 import type { ImportRecord } from '../import.types';
 import { getBaseId, hasIdIndex } from '../recordIds';
 import type { PublishedRecord } from './contentTables';
@@ -14,6 +15,24 @@ function getStartTimestamp({ startsAt }: ImportRecord | PublishedRecord): number
 
 function createPositionAndStartKey(record: ImportRecord | PublishedRecord): string {
   return `${record.lat},${record.lng},${getStartTimestamp(record)}`;
+}
+
+/** After its site was renamed, an event has the id of the old name but the group of the new one. */
+function groupPublishedRecords(
+  publishedRecords: PublishedRecord[],
+  groups: Map<string, [ImportRecord, ...ImportRecord[]]>,
+): Map<string, PublishedRecord[]> {
+  const groupIdsBySiteDay = new Map(
+    [...groups]
+      .filter(([, group]) => group.every(({ id }) => hasIdIndex(id)))
+      .map(([groupId, [record]]) => [getRecordSiteDayKey(record), groupId]),
+  );
+  return groupBy(publishedRecords, (record) => {
+    const groupId = getGroupId(record);
+    return hasIdIndex(record.id) && !groups.has(groupId)
+      ? (groupIdsBySiteDay.get(getRecordSiteDayKey(record)) ?? groupId)
+      : groupId;
+  });
 }
 
 function assignGroupIds(
@@ -47,11 +66,11 @@ export function reusePublishedIds(
     return records;
   }
   const groups = groupBy(records, getGroupId);
-  const publishedGroups = groupBy(publishedRecords, getGroupId);
+  const publishedGroups = groupPublishedRecords(publishedRecords, groups);
   const unlistedRecords = groupBy(
-    publishedRecords.filter(
-      ({ id }) => hasIdIndex(id) && !groups.has(getBaseId(id)) && !reservedIds.has(id),
-    ),
+    [...publishedGroups]
+      .flatMap(([groupId, group]) => (groups.has(groupId) ? [] : group))
+      .filter(({ id }) => hasIdIndex(id) && !reservedIds.has(id)),
     createPositionAndStartKey,
   );
 
