@@ -49,6 +49,8 @@ export interface ImportBatch<ContentRecord extends ImportRecord = ImportRecord> 
   notices: string[];
   /** Ids of the events that the source marks as cancelled. */
   cancelledIds?: string[];
+  /** The site and day of each cancelled row that has no id, and so may not identify one event. */
+  cancelledSiteDayKeys?: string[];
   /** Published news older than this timestamp stays, although the source no longer lists it. */
   retainBefore?: number;
 }

@@ -117,6 +117,10 @@ describe('columns', () => {
     { status: 'Cancelled - snow' },
     { venue: 'Canceled: Town Hall' },
     { venue: 'Town Hall (POSTPONED)' },
+    { venue: 'Town Hall — cancelled' },
+    { venue: 'Town Hall - cancelled due to snow' },
+    { venue: 'Town Hall (cancelled - snow)' },
+    { venue: 'Town Hall CANCELLED' },
     { hours: 'cancelled' },
     { status: 'private' },
     { cancelled: 'x' },
@@ -127,7 +131,10 @@ describe('columns', () => {
 
   it.each([
     'Postponed from 1 March: Town Hall',
+    'Town Hall (postponed from 1 March)',
     'Town Hall (not cancelled)',
+    'Town Hall NOT CANCELLED',
+    'Library (Town Hall CANCELLED)',
     'Library if the fair is cancelled',
   ])('publishes the venue "%s"', async (venue) => {
     expect(await readRecords(createCsv({ venue }))).toMatchObject([{ siteName: venue }]);

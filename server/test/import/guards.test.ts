@@ -31,12 +31,42 @@ describe('the deletion guard', () => {
     expect(await selectRows('events')).toEqual([]);
   });
 
-  it('does not count cancelled events', async () => {
+  it.each([{ status: 'cancelled' }, { status: 'cancelled', hours: '' }, { hours: 'CANCELLED' }])(
+    'does not count events cancelled with %j',
+    async (row) => {
+      await importContent(createCsv(...createSiteRows(10)));
+
+      const { log } = await importContent(createCsv(...createSiteRows(10, row)));
+
+      expect(log).toContain('10 removed');
+    },
+  );
+
+  it('does not count events cancelled in their site name', async () => {
+    await importContent(createCsv(...createSiteRows(10)));
+    const rows = createSiteRows(10).map(({ venue }) => ({ venue: `${venue} - cancelled` }));
+
+    const { log } = await importContent(createCsv(...rows));
+
+    expect(log).toContain('10 removed');
+  });
+
+  it('does not count cancelled events of renamed sites', async () => {
+    await importContent(createCsv(...createSiteRows(10, { town: 'Ulmm' })));
     await importContent(createCsv(...createSiteRows(10)));
 
     const { log } = await importContent(createCsv(...createSiteRows(10, { status: 'cancelled' })));
 
     expect(log).toContain('10 removed');
+  });
+
+  it('counts events of sites that are cancelled on another day', async () => {
+    await importContent(createCsv(...createSiteRows(10)));
+    const rows = createSiteRows(10, { date: '2099-03-03', hours: 'cancelled' });
+
+    const { log } = await importContent(createCsv(...rows));
+
+    expect(log).toContain("would remove 10 of the source's 10 upcoming events");
   });
 
   it('does not count past events', async () => {

@@ -201,6 +201,17 @@ describe('a typing error', () => {
     expect(await selectRows('events')).toEqual(expectedEvents);
   });
 
+  it('does not retain an event that is cancelled in its site name', async () => {
+    const nextDay = { date: '2099-03-03' };
+    await importContent(createCsv({}, nextDay));
+
+    await importContent(createCsv({ venue: 'Town Hall - cancelled' }, { ...nextDay, hours: '9-' }));
+
+    expect(await selectRows('events')).toMatchObject([
+      { starts_at: new Date('2099-03-03T08:00Z') },
+    ]);
+  });
+
   it('does not retain the events of a site with the same name in another town', async () => {
     await importContent(createCsv({}, { town: 'Bonn' }, { venue: 'Library' }));
 

@@ -4,11 +4,12 @@ import type { ImportOptions } from '../importOptions.schema';
 import { assertRecordCount } from '../limits';
 import { cleanRows } from '../rows/cleanRows';
 import { removeDuplicateIds } from '../rows/removeDuplicateIds';
-import { inferDateOrder } from '../values/dates';
+import { type DateOrder, inferDateOrder } from '../values/dates';
 import { getRowProblem } from '../values/invalidRowError';
 import { compareText } from '../values/text';
 import { assignEventIds, getRowId } from './assignEventIds';
 import type { EventDraft, EventRecord, EventRow, InvalidEventRow } from './event.types';
+import { listCancelledSiteDayKeys } from './listCancelledSiteDayKeys';
 import { isLocated, locateDrafts } from './locateDrafts';
 import { parseStatus } from './parseStatus';
 import { getSiteName } from './sites';
@@ -20,9 +21,11 @@ interface ValidatedRows {
   cancelledIds: string[];
 }
 
-function validateRows(rows: EventRow[], options: ImportOptions): ValidatedRows {
-  const dateOrder =
-    options.dateOrder ?? inferDateOrder(rows, ['date', 'endDate', 'startsAt', 'endsAt']);
+function validateRows(
+  rows: EventRow[],
+  dateOrder: DateOrder,
+  options: ImportOptions,
+): ValidatedRows {
   const result: ValidatedRows = { drafts: [], invalidRows: [], cancelledIds: [] };
   for (const row of rows) {
     let isCancelled = false;
@@ -57,7 +60,9 @@ export async function createEventBatch(
   runWithPool: PoolRunner,
 ): Promise<ImportBatch<EventRecord>> {
   const rows = cleanRows(parsedSource.rows, options.defaultValues);
-  const { drafts, invalidRows, cancelledIds } = validateRows(rows, options);
+  const dateOrder =
+    options.dateOrder ?? inferDateOrder(rows, ['date', 'endDate', 'startsAt', 'endsAt']);
+  const { drafts, invalidRows, cancelledIds } = validateRows(rows, dateOrder, options);
   assertRecordCount(drafts.reduce((count, draft) => count + draft.periods.length, 0));
 
   const locatedDrafts = drafts.filter(isLocated);
@@ -76,7 +81,9 @@ export async function createEventBatch(
   }
 
   const { occurrences, notices } = assignEventIds(locatedDrafts, options.source);
-  const cancelledOccurrences = occurrences.filter(({ isCancelled }) => isCancelled);
+  const cancelledRecords = occurrences
+    .filter(({ isCancelled }) => isCancelled)
+    .map(({ record }) => record);
   const { records, skippedRows } = removeDuplicateIds(
     occurrences.filter(({ isCancelled }) => !isCancelled),
   );
@@ -94,6 +101,7 @@ export async function createEventBatch(
       ...skippedRows,
     ],
     notices: [...parsedSource.notices, ...notices, ...historyNotices],
-    cancelledIds: [...cancelledIds, ...cancelledOccurrences.map(({ record }) => record.id)],
+    cancelledIds: [...cancelledIds, ...cancelledRecords.map(({ id }) => id)],
+    cancelledSiteDayKeys: listCancelledSiteDayKeys(cancelledRecords, invalidRows, dateOrder),
   };
 }

@@ -1,16 +1,14 @@
 import { rejectField } from '../values/invalidRowError';
 import { parseBoolean } from '../values/scalars';
+import { hasCancellationMarker } from './cancellationMarkers';
 import type { EventRow } from './event.types';
 
 const PUBLIC_STATUS = /^(confirmed|tentative|scheduled|planned|active|open|published|public)$/i;
 const PRIVATE_STATUS = /^(private|confidential|draft)$/i;
-// Such as "Cancelled - snow", "Town Hall (postponed)" or Outlook's "Canceled: Town Hall".
-const CANCELLATION_MARKER =
-  /^\W*(cancell?ed|postponed)\b(?! from)|[-–:([*] ?(cancell?ed|postponed)\W*$/i;
 
 export function parseStatus({ values }: EventRow): 'public' | 'cancelled' | 'private' {
   const { status = 'public', siteName = '', hours = '' } = values;
-  const hasMarker = [status, siteName, hours].some((text) => CANCELLATION_MARKER.test(text));
+  const hasMarker = [status, siteName, hours].some(hasCancellationMarker);
   if (hasMarker || parseBoolean('isCancelled', values.isCancelled)) {
     return 'cancelled';
   }

@@ -1,12 +1,14 @@
 import type { ImportRecord, SiteReference } from '../import.types';
 import { normalizeName } from '../values/text';
 import { getIanaZone, getLocalDate, UTC_ZONE, type WallTime } from '../values/timeZones';
+import { removeCancellationMarker } from './cancellationMarkers';
 import type { EventRow } from './event.types';
 
 type DatedRecord = Omit<ImportRecord, 'startsAt'> & { startsAt?: string | Date };
 
+/** Returns the name under which the event of the row is published, or was until its cancellation. */
 export function getSiteName({ values }: EventRow): string | undefined {
-  return values.siteName ?? values.address ?? values.town;
+  return removeCancellationMarker(values.siteName ?? '') || (values.address ?? values.town);
 }
 
 export function getSiteKey({ siteName, town = '' }: SiteReference): string {

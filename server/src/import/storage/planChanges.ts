@@ -1,5 +1,5 @@
 import type { ImportBatch, ImportRecord, SkippedRow } from '../import.types';
-import { getSiteKey } from '../events/sites';
+import { getRecordSiteDayKey, getSiteKey } from '../events/sites';
 import { getBaseId } from '../recordIds';
 import type { PublishedRecord } from './contentTables';
 import { reusePublishedIds } from './reusePublishedIds';
@@ -64,11 +64,13 @@ export function planChanges(publishedRecords: PublishedRecord[], batch: ImportBa
   const removedRecords = publishedRecords.filter(
     (record) => !incomingIds.has(record.id) && !isRetained(record),
   );
+  const cancelledSiteDayKeys = new Set(batch.cancelledSiteDayKeys);
+  const isCancelled = (record: PublishedRecord): boolean =>
+    matchesId(cancelledIds, record) || cancelledSiteDayKeys.has(getRecordSiteDayKey(record));
   return {
     recordsToWrite: records.filter((record) => !matchesId(retainedDayIds, record)),
     idsToRemove: removedRecords.map((record) => record.id),
-    guardedRemovalCount: removedRecords.filter(
-      (record) => record.isGuarded && !matchesId(cancelledIds, record),
-    ).length,
+    guardedRemovalCount: removedRecords.filter((record) => record.isGuarded && !isCancelled(record))
+      .length,
   };
 }
