@@ -132,6 +132,7 @@ describe('columns', () => {
   it.each([
     'Postponed from 1 March: Town Hall',
     'Town Hall (postponed from 1 March)',
+    'Town Hall - postponed (from 1 March)',
     'Town Hall (not cancelled)',
     'Town Hall NOT CANCELLED',
     'Library (Town Hall CANCELLED)',

@@ -1,7 +1,7 @@
 const KEYWORD = '(cancell?ed|postponed)';
 const SEPARATOR = String.raw`[\p{Pd}:([*]`;
 const PUNCTUATION = String.raw`[^\p{L}\p{N}]*`;
-const REASON = String.raw`( due to | because | ?${SEPARATOR} ?\p{L}).*`;
+const REASON = String.raw`( due to | because | ?${SEPARATOR} ?(?!from )\p{L}).*`;
 
 const CANCELLATION_MARKERS = [
   // Such as "Cancelled - snow" or Outlook's "Canceled: Town Hall".
