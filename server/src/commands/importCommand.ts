@@ -70,6 +70,7 @@ export function createImportCommand(): Command {
         ...otherFlags,
       });
       process.exitCode = await runImport(options, {
+        hasDatabase: Boolean(process.env.DATABASE_URL),
         runWithPool,
         log: console.error,
         printRecords: dryRun ? printRecords : undefined,

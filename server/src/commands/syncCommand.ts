@@ -10,7 +10,9 @@ export function createSyncCommand(): Command {
     .action(async (path: string) => {
       const exitStatuses: number[] = [];
       for (const options of await readSourcesFile(path)) {
-        exitStatuses.push(await runImport(options, { runWithPool, log: console.error }));
+        exitStatuses.push(
+          await runImport(options, { hasDatabase: true, runWithPool, log: console.error }),
+        );
       }
       process.exitCode = exitStatuses.includes(EXIT_STATUS.refused)
         ? EXIT_STATUS.refused

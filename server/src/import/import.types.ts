@@ -62,7 +62,10 @@ export interface ChangeCounts {
   unchanged: number;
 }
 
-/** Provides the database on demand, so that a dry run without geocoding needs none. */
-export type PoolRunner = <Result>(
-  callback: (pool: Pool, config: { defaultCountryCode: string | null }) => Promise<Result>,
-) => Promise<Result>;
+export interface DatabaseAccess {
+  /** False without DATABASE_URL. A dry run then works as long as no row needs geocoding. */
+  hasDatabase: boolean;
+  runWithPool<Result>(
+    callback: (pool: Pool, config: { defaultCountryCode: string | null }) => Promise<Result>,
+  ): Promise<Result>;
+}

@@ -1,17 +1,17 @@
 import { createEventBatch } from './events/createEventBatch';
 import { parseEventSource } from './events/parseEventSource';
-import type { ImportBatch, PoolRunner } from './import.types';
+import type { DatabaseAccess, ImportBatch } from './import.types';
 import type { ImportOptions } from './importOptions.schema';
 import { readSource } from './source/readSource';
 
-/** Reads and validates a source. Calls `runWithPool` only when a row needs geocoding. */
+/** Reads and validates a source. Uses `database` only to locate events. */
 export async function readBatch(
   options: ImportOptions,
-  runWithPool: PoolRunner,
+  database: DatabaseAccess,
 ): Promise<ImportBatch> {
   const content = await readSource(options.location, options.encoding);
   if (options.kind === 'events') {
-    return createEventBatch(await parseEventSource(content, options), options, runWithPool);
+    return createEventBatch(await parseEventSource(content, options), options, database);
   }
   // The feed and HTML libraries are slow to load, and events do not need them.
   const { createInfoBatch, createNewsBatch } = await import('./articles/createArticleBatch');

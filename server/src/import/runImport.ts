@@ -1,13 +1,12 @@
 import { formatErrorMessage } from '../formatErrorMessage';
-import type { ImportBatch, PoolRunner } from './import.types';
+import type { DatabaseAccess, ImportBatch } from './import.types';
 import type { ImportOptions } from './importOptions.schema';
 import { readBatch } from './readBatch';
 import { storeBatch } from './storage/storeBatch';
 
 export const EXIT_STATUS = { imported: 0, refused: 1, rowsSkipped: 2 } as const;
 
-interface ImportEnvironment {
-  runWithPool: PoolRunner;
+interface ImportEnvironment extends DatabaseAccess {
   /** Receives progress, problems and the summary, one line at a time. */
   log(line: string): void;
   /** When set, the import is a dry run that passes its records here instead of storing them. */
@@ -25,13 +24,13 @@ function assertSomeRowIsValid({ records, skippedRows, cancelledIds = [] }: Impor
 /** Imports one source and returns the exit status. Logs its name, never its location. */
 export async function runImport(
   options: ImportOptions,
-  { runWithPool, log, printRecords }: ImportEnvironment,
+  { hasDatabase, runWithPool, log, printRecords }: ImportEnvironment,
 ): Promise<number> {
   const logMessage = (message: string): void =>
     log(`${options.source} (${options.kind}): ${message}`);
   try {
     logMessage('Reading the source');
-    const batch = await readBatch(options, runWithPool);
+    const batch = await readBatch(options, { hasDatabase, runWithPool });
     const problems = batch.skippedRows.map(({ label, problem }) => `Skipped ${label}: ${problem}`);
     // All instances of a recurring event have the same problem.
     new Set([...batch.notices, ...problems]).forEach((message) => logMessage(message));

@@ -1,11 +1,13 @@
-import { beforeAll, expect, it } from 'vitest';
+import { beforeAll, describe, expect, it } from 'vitest';
 import { loadGazetteer } from '../../src/geocode/load/loadGazetteer';
+import { runCli } from '../support/commandLine';
 import { createTestDatabase } from '../support/createTestDatabase';
 import { loadText } from '../support/geocoderData';
+import { writeTemporaryFile } from '../support/writeTemporaryFile';
 import { createImporter } from './support/createImporter';
 import { createCalendar, createCsv } from './support/sources';
 
-const { pool, selectRows } = await createTestDatabase();
+const { url, pool, selectRows } = await createTestDatabase();
 const { importContent } = createImporter(pool);
 
 const NO_COORDINATES = { lat: '', lng: '' };
@@ -13,6 +15,7 @@ const GAZETTEER_LINES = [
   '1|Ulm|Ulm||48.39|9.98|P|PPL|DE||01||||120000||||',
   '2|Neustadt|Neustadt||49.35|8.13|P|PPL|DE||08||||20000||||',
   '3|Neustadt|Neustadt||54.1|10.81|P|PPL|DE||10||||15000||||',
+  '4|Tanta|Tanta||30.79|31|P|PPL|EG||05||||400000||||',
 ];
 
 beforeAll(() => loadText(loadGazetteer, pool, GAZETTEER_LINES.join('\n').replaceAll('|', '\t')));
@@ -61,4 +64,50 @@ it.each([
   ['coordinates far from any town', { town: '', lat: '-40' }, /no loaded town is near -40, 9.99/],
 ])('reports %s', async (_, row, expectedMessage) => {
   expect((await importContent(createCsv(row))).log).toMatch(expectedMessage);
+});
+
+describe('swapped coordinates', () => {
+  const SWAPPED = { lat: '9.99', lng: '48.4' };
+
+  it('are reported by a dry run', async () => {
+    const path = writeTemporaryFile(createCsv(SWAPPED));
+
+    const { stderr } = await runCli(['import', 'events', path, '--dry-run', '--time-zone', 'UTC'], {
+      DATABASE_URL: url,
+    });
+
+    expect(stderr).toContain(
+      'Skipped row 2: Invalid lat and lng: 9.99, 48.4 is far from "Ulm", but 48.4, 9.99 is near it; swap them',
+    );
+  });
+
+  it.each([
+    ['one of several towns with its name', { town: 'Neustadt', lat: '10.8', lng: '54.1' }],
+    ['the town in its address', { ...SWAPPED, town: '', address: 'Marktplatz 1, Ulm' }],
+  ])('are reported for a row at %s', async (_, row) => {
+    const { log } = await importContent(createCsv(row));
+
+    expect(log).toContain('Skipped row 2: Invalid lat and lng');
+  });
+
+  it('leave the published position', async () => {
+    await importContent(createCsv({ id: 'a' }));
+
+    await importContent(createCsv({ id: 'a', ...SWAPPED }, { id: 'b' }));
+
+    expect(await selectRows('events')).toMatchObject([
+      { id: 'test.a', lat: 48.4, lng: 9.99 },
+      { id: 'test.b' },
+    ]);
+  });
+
+  it.each([
+    ['an unknown town', 'Kleindorf', 9.99, 48.4],
+    ['an unknown village with the name of a distant town', 'Ulm', 47.43, -111.51],
+    ['a town that both orders are near', 'Tanta', 31, 30.79],
+  ])('are not assumed for %s', async (_, town, lat, lng) => {
+    await importContent(createCsv({ town, lat: String(lat), lng: String(lng) }));
+
+    expect(await selectRows('events')).toMatchObject([{ lat, lng }]);
+  });
 });

@@ -1,5 +1,4 @@
-import { createImportGeocoder } from '../../geocode/createImportGeocoder';
-import type { ImportBatch, ParsedSource, PoolRunner, SkippedRow } from '../import.types';
+import type { DatabaseAccess, ImportBatch, ParsedSource, SkippedRow } from '../import.types';
 import type { ImportOptions } from '../importOptions.schema';
 import { assertRecordCount } from '../limits';
 import { cleanRows } from '../rows/cleanRows';
@@ -8,7 +7,13 @@ import { type DateOrder, inferDateOrder } from '../values/dates';
 import { getRowProblem } from '../values/invalidRowError';
 import { compareText } from '../values/text';
 import { assignEventIds, getRowId } from './assignEventIds';
-import type { EventDraft, EventRecord, EventRow, InvalidEventRow } from './event.types';
+import type {
+  EventDraft,
+  EventRecord,
+  EventRow,
+  InvalidEventRow,
+  LocatedDraft,
+} from './event.types';
 import { listCancelledSiteDayKeys } from './listCancelledSiteDayKeys';
 import { isLocated, locateDrafts } from './locateDrafts';
 import { parseStatus } from './parseStatus';
@@ -57,7 +62,7 @@ function createSkippedRow({ row, problem }: InvalidEventRow, source: string): Sk
 export async function createEventBatch(
   parsedSource: ParsedSource<EventRow>,
   options: ImportOptions,
-  runWithPool: PoolRunner,
+  { hasDatabase, runWithPool }: DatabaseAccess,
 ): Promise<ImportBatch<EventRecord>> {
   const rows = cleanRows(parsedSource.rows, options.defaultValues);
   const dateOrder =
@@ -65,18 +70,16 @@ export async function createEventBatch(
   const { drafts, invalidRows, cancelledIds } = validateRows(rows, dateOrder, options);
   assertRecordCount(drafts.reduce((count, draft) => count + draft.periods.length, 0));
 
-  const locatedDrafts = drafts.filter(isLocated);
-  const unlocatedDrafts = drafts.filter((draft) => !isLocated(draft));
-  if (unlocatedDrafts.length > 0) {
-    const results = await runWithPool((pool, { defaultCountryCode }) =>
-      locateDrafts(unlocatedDrafts, createImportGeocoder(pool, defaultCountryCode)),
-    );
-    for (const result of results) {
-      if ('problem' in result) {
-        invalidRows.push(result);
-      } else {
-        locatedDrafts.push(result);
-      }
+  const results =
+    hasDatabase || !drafts.every(isLocated)
+      ? await runWithPool((pool, config) => locateDrafts(drafts, pool, config.defaultCountryCode))
+      : drafts;
+  const locatedDrafts: LocatedDraft[] = [];
+  for (const result of results) {
+    if ('problem' in result) {
+      invalidRows.push(result);
+    } else {
+      locatedDrafts.push(result);
     }
   }
 

@@ -1,5 +1,8 @@
+import type { Pool } from 'pg';
+import { createImportGeocoder } from '../../geocode/createImportGeocoder';
 import type { ImportGeocoder } from '../../geocode/importGeocoder.types';
 import type { EventDraft, InvalidEventRow, LocatedDraft } from './event.types';
+import { findSwappedCoordinates } from './findSwappedCoordinates';
 
 export function isLocated(draft: EventDraft): draft is LocatedDraft {
   return draft.town !== undefined && draft.coordinates !== undefined;
@@ -46,17 +49,25 @@ async function addNearestTowns(
   });
 }
 
-/** Completes `drafts`, each of which lacks its coordinates, its town or both. */
+/** Checks the coordinates of `drafts`, and completes those that lack coordinates or a town. */
 export async function locateDrafts(
   drafts: EventDraft[],
-  geocoder: ImportGeocoder,
+  pool: Pool,
+  defaultCountryCode: string | null,
 ): Promise<(LocatedDraft | InvalidEventRow)[]> {
-  const draftsWithoutCoordinates = drafts.filter((draft) => !draft.coordinates);
-  const draftsWithCoordinates = drafts.flatMap(({ coordinates, ...draft }) =>
-    coordinates ? [{ ...draft, coordinates }] : [],
-  );
+  const swappedDrafts = await findSwappedCoordinates(drafts, pool);
+  const swappedRows = new Set(swappedDrafts.map(({ row }) => row));
+  const validDrafts = drafts.filter(({ row }) => !swappedRows.has(row));
+
+  const geocoder = createImportGeocoder(pool, defaultCountryCode);
+  const draftsWithoutCoordinates = validDrafts.filter((draft) => !draft.coordinates);
+  const draftsWithoutTown = validDrafts
+    .filter((draft) => !draft.town)
+    .flatMap(({ coordinates, ...draft }) => (coordinates ? [{ ...draft, coordinates }] : []));
   return [
+    ...swappedDrafts,
+    ...validDrafts.filter(isLocated),
     ...(await addCoordinates(draftsWithoutCoordinates, geocoder)),
-    ...(await addNearestTowns(draftsWithCoordinates, geocoder)),
+    ...(await addNearestTowns(draftsWithoutTown, geocoder)),
   ];
 }

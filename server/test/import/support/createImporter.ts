@@ -7,6 +7,7 @@ export function createImporter(pool: Pool) {
   async function importLocation(location: string, overrides = {}) {
     const logLines: string[] = [];
     const exitStatus = await runImport(createOptions(location, overrides), {
+      hasDatabase: true,
       runWithPool: (callback) => callback(pool, { defaultCountryCode: 'DE' }),
       log: (line) => logLines.push(line),
     });

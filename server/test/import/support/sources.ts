@@ -11,9 +11,10 @@ export function createOptions(location: string, overrides = {}) {
 
 /** Reads `content` as a dry run does, without a database. */
 export function readContent(content: string | Buffer, overrides = {}) {
-  return readBatch(createOptions(writeTemporaryFile(content), overrides), () =>
-    Promise.reject(new Error('Unexpected database access')),
-  );
+  return readBatch(createOptions(writeTemporaryFile(content), overrides), {
+    hasDatabase: false,
+    runWithPool: () => Promise.reject(new Error('Unexpected database access')),
+  });
 }
 
 export async function readRecords(content: string | Buffer, overrides = {}) {
