@@ -16,6 +16,8 @@ export interface ParsedSource<Row> {
   rows: Row[];
   /** Information for the operator that does not affect the exit status. */
   notices: string[];
+  /** True when the source ends within its last row, so that further rows may be missing. */
+  isTruncated?: boolean;
 }
 
 export interface SiteReference {
@@ -47,6 +49,8 @@ export interface ImportBatch<ContentRecord extends ImportRecord = ImportRecord> 
   records: ContentRecord[];
   skippedRows: SkippedRow[];
   notices: string[];
+  /** True when the absence of a record does not show that it was deleted. */
+  isTruncated?: boolean;
   /** Ids of the events that the source marks as cancelled. */
   cancelledIds?: string[];
   /** The site and day of each cancelled row that has no id, and so may not identify one event. */

@@ -67,6 +67,26 @@ describe('files as people save them', () => {
   });
 });
 
+describe('a file that ends within its last row', () => {
+  const HEADER_AND_ROW =
+    'Venue,Town,Date,Hours,Lat,Lng,Note,Status\nHall,Ulm,2099-03-02,9-13,48.4,9.99,,';
+  const SHORT_ROW = 'Library,Ulm,2099-03-03,9-13,48.4,9.9';
+
+  it('reports the row instead of reading a shortened value', async () => {
+    expect(await readProblems(`${HEADER_AND_ROW}\n${SHORT_ROW}`)).toEqual([
+      'row 3: Invalid row: the file ends before cell 8 and may be truncated; if it is complete, end it with a line break',
+    ]);
+  });
+
+  it.each([
+    ['the last row has all cells', HEADER_AND_ROW],
+    ['a line break follows the short row', `${HEADER_AND_ROW}\n${SHORT_ROW}\n`],
+    ['another row is as short', `${HEADER_AND_ROW}\n${SHORT_ROW}\n${SHORT_ROW}`],
+  ])('is not assumed when %s', async (_, content) => {
+    expect(await readProblems(content)).toEqual([]);
+  });
+});
+
 describe('columns', () => {
   it('maps a header with --column', async () => {
     const content = CLEAN_CSV.replace('Town', 'Ort');

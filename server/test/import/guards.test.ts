@@ -88,6 +88,28 @@ describe('the deletion guard', () => {
   });
 });
 
+describe('a CSV file that ends within a row', () => {
+  const COMPLETE_CSV = `${createCsv({})}\nLibrary,Ulm,48.4,9.99,2099-03-03,9-13\n`;
+  const TRUNCATED_CSV = `${createCsv({})}\nLibr`;
+
+  it('is refused when it would remove an upcoming event', async () => {
+    await importContent(COMPLETE_CSV);
+
+    expect(await importContent(TRUNCATED_CSV)).toEqual({
+      exitStatus: 1,
+      log: expect.stringContaining('may be truncated, and lacks 1 of its upcoming events'),
+    });
+  });
+
+  it('removes the event with --allow-mass-deletion', async () => {
+    await importContent(COMPLETE_CSV);
+
+    await importContent(TRUNCATED_CSV, { allowMassDeletion: true });
+
+    expect(await selectRows('events')).toMatchObject([{ site_name: 'Town Hall' }]);
+  });
+});
+
 describe('published content and the time of the last import', () => {
   const selectState = () => Promise.all(['events', 'sources', 'content_revisions'].map(selectRows));
 

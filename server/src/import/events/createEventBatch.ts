@@ -104,6 +104,7 @@ export async function createEventBatch(
       ...skippedRows,
     ],
     notices: [...parsedSource.notices, ...notices, ...historyNotices],
+    isTruncated: parsedSource.isTruncated,
     cancelledIds: [...cancelledIds, ...cancelledRecords.map(({ id }) => id)],
     cancelledSiteDayKeys: listCancelledSiteDayKeys(cancelledRecords, invalidRows, dateOrder),
   };

@@ -15,6 +15,14 @@ function assertNoMassDeletion(removalCount: number, totalCount: number, recordsN
   }
 }
 
+function assertNoDeletionByTruncation({ isTruncated }: ImportBatch, removalCount: number): void {
+  if (isTruncated && removalCount > 0) {
+    throw new Error(
+      `The source may be truncated, and lacks ${removalCount} of its upcoming events; if it is complete, end it with a line break or pass --allow-mass-deletion`,
+    );
+  }
+}
+
 /** Inserts the new `records`, updates those that differ, and returns how many it wrote. */
 async function upsertRecords(
   client: PoolClient,
@@ -52,6 +60,7 @@ export function storeBatch(
     const { rows } = await client.query<PublishedRecord>(table.publishedRecordsQuery, [source]);
     const { recordsToWrite, idsToRemove, guardedRemovalCount } = planChanges(rows, batch);
     if (!allowMassDeletion) {
+      assertNoDeletionByTruncation(batch, guardedRemovalCount);
       const guardedCount = rows.filter((record) => record.isGuarded).length;
       assertNoMassDeletion(guardedRemovalCount, guardedCount, table.guardedRecordsName);
     }

@@ -1,10 +1,15 @@
 import { EVENT_HEADERS, type EventField } from '../fields';
+import type { ParsedSource } from '../import.types';
 import { type ColumnIndexes, mapColumns } from '../rows/mapColumns';
 
 /** A row that is not empty. `rowNumber` is the number that a spreadsheet shows for it. */
 export interface TableRow {
   rowNumber: number;
   cells: string[];
+}
+
+export interface Table extends ParsedSource<TableRow> {
+  lacksFinalLineBreak?: boolean;
 }
 
 export interface HeaderRow extends TableRow {

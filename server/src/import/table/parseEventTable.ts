@@ -4,7 +4,13 @@ import type { ParsedSource } from '../import.types';
 import type { ImportOptions } from '../importOptions.schema';
 import { assertRecordCount } from '../limits';
 import { checkColumns, formatHeaders, readCells } from '../rows/mapColumns';
-import { findHeaderRow, hasContent, type HeaderRow, type TableRow } from './findHeaderRow';
+import {
+  findHeaderRow,
+  hasContent,
+  type HeaderRow,
+  type Table,
+  type TableRow,
+} from './findHeaderRow';
 
 const TIME_FIELD_SETS: EventField[][] = [
   ['startsAt', 'endsAt'],
@@ -27,11 +33,14 @@ function assertRequiredColumns(header: HeaderRow, options: ImportOptions): void 
   }
 }
 
+/** Some tools omit the empty cells at the end of a row, so other rows must not be as short. */
+function isLastRowShortest(rows: TableRow[]): boolean {
+  const lastCellCount = rows.at(-1)?.cells.length ?? 0;
+  return rows.slice(0, -1).every(({ cells }) => cells.length > lastCellCount);
+}
+
 /** Maps the cells of a CSV file or worksheet to fields. */
-export function parseEventTable(
-  table: ParsedSource<TableRow>,
-  options: ImportOptions,
-): ParsedSource<EventRow> {
+export function parseEventTable(table: Table, options: ImportOptions): ParsedSource<EventRow> {
   const header = findHeaderRow(table.rows, options.columns);
   const columnNotices = checkColumns(header.cells, header.columnIndexes, options.columns);
   assertRequiredColumns(header, options);
@@ -52,5 +61,13 @@ export function parseEventTable(
         ? `Invalid row: expected ${columnCount} cells, received ${cells.length}; quote values that contain the separator`
         : undefined,
   }));
-  return { rows, notices: [...table.notices, ...columnNotices] };
+  const notices = [...table.notices, ...columnNotices];
+
+  // The missing line break alone is no sign of truncation, because Google Sheets writes none.
+  const lastRow = rows.at(-1);
+  if (lastRow && table.lacksFinalLineBreak && isLastRowShortest([header, ...dataRows])) {
+    lastRow.problem = `Invalid row: the file ends before cell ${columnCount} and may be truncated; if it is complete, end it with a line break`;
+    return { rows, notices, isTruncated: true };
+  }
+  return { rows, notices };
 }

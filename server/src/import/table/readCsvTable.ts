@@ -1,8 +1,13 @@
 import Papa from 'papaparse';
-import type { ParsedSource } from '../import.types';
 import { assertRecordCount } from '../limits';
 import { quoteValue } from '../values/invalidRowError';
-import { findHeaderRow, hasContent, HEADER_SEARCH_ROW_COUNT, type TableRow } from './findHeaderRow';
+import {
+  findHeaderRow,
+  hasContent,
+  HEADER_SEARCH_ROW_COUNT,
+  type Table,
+  type TableRow,
+} from './findHeaderRow';
 
 const DELIMITERS = [',', ';', '\t'];
 const PREVIEW_LENGTH = 65_536;
@@ -25,10 +30,7 @@ function detectDelimiter(text: string, customHeaders: Record<string, string>): s
   return DELIMITERS[fieldCounts.indexOf(maxFieldCount)];
 }
 
-export function readCsvTable(
-  text: string,
-  customHeaders: Record<string, string>,
-): ParsedSource<TableRow> {
+export function readCsvTable(text: string, customHeaders: Record<string, string>): Table {
   const rows: TableRow[] = [];
   let rowNumber = 0;
   Papa.parse<string[]>(text.replace(SPACES_BEFORE_OPENING_QUOTE, '$1"'), {
@@ -48,5 +50,6 @@ export function readCsvTable(
       }
     },
   });
-  return { rows, notices: [] };
+  const lastLine = text.slice(text.lastIndexOf('\n') + 1);
+  return { rows, notices: [], lacksFinalLineBreak: lastLine.trim() !== '' };
 }
