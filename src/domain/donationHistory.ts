@@ -43,11 +43,31 @@ export function addDateAsDonation(
   return upsertDonation(history, { ...identity, date, eventId: null, siteName: '', note: null });
 }
 
-/**
- * The previous entered date is dropped only when `date` corrects it. It is kept, as a Donation
- * with `identity`, when `date` is at least one interval later, or when a newer Donation was the
- * value shown to the user.
- */
+function areWithinInterval(left: CalendarDate, right: CalendarDate): boolean {
+  return Math.abs(countDaysBetween(left, right)) < DONATION_INTERVAL_DAYS;
+}
+
+/** Returns the entered date, unless a Donation is shown as the last donation date. */
+function getShownEnteredDate({ donations, enteredDate }: DonationHistory): CalendarDate | null {
+  return enteredDate && donations.every(({ date }) => date < enteredDate) ? enteredDate : null;
+}
+
+/** True when `date` repeats the entered date, or is too close to it to be another donation. */
+export function isEnteredDateCorrection(history: DonationHistory, date: CalendarDate): boolean {
+  const shownDate = getShownEnteredDate(history);
+  return shownDate ? areWithinInterval(shownDate, date) : date === history.enteredDate;
+}
+
+/** Returns the shown entered date when `date` may be its correction or an earlier donation. */
+export function findAmbiguousEnteredDate(
+  history: DonationHistory,
+  date: CalendarDate,
+): CalendarDate | null {
+  const shownDate = getShownEnteredDate(history);
+  return shownDate && date < shownDate && !areWithinInterval(shownDate, date) ? shownDate : null;
+}
+
+/** Unless `date` corrects it, the previous entered date is kept as a Donation with `identity`. */
 export function replaceEnteredDate(
   history: DonationHistory,
   date: CalendarDate,
@@ -55,12 +75,10 @@ export function replaceEnteredDate(
 ): DonationHistory {
   const previousDate = history.enteredDate;
   const updatedHistory = { ...history, enteredDate: date };
-  if (!previousDate || previousDate === date) {
+  if (!previousDate || isEnteredDateCorrection(history, date)) {
     return updatedHistory;
   }
-  const wasShown = getDonationDates(history)[0] === previousDate;
-  const isCorrection = wasShown && countDaysBetween(previousDate, date) < DONATION_INTERVAL_DAYS;
-  return isCorrection ? updatedHistory : addDateAsDonation(updatedHistory, previousDate, identity);
+  return addDateAsDonation(updatedHistory, previousDate, identity);
 }
 
 /** Returns a date in `history` that is less than one interval before or after `date`. */
@@ -68,8 +86,5 @@ export function findConflictingDate(
   history: DonationHistory,
   date: CalendarDate,
 ): CalendarDate | null {
-  const conflictingDate = getDonationDates(history).find(
-    (otherDate) => Math.abs(countDaysBetween(otherDate, date)) < DONATION_INTERVAL_DAYS,
-  );
-  return conflictingDate ?? null;
+  return getDonationDates(history).find((otherDate) => areWithinInterval(otherDate, date)) ?? null;
 }

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { getHistoryEntries, type HistoryEntry } from '@/src/domain/donationHistory';
 import { getImpact } from '@/src/domain/impact';
 import { confirmDestructiveAction } from '@/src/services/confirmDestructiveAction';
+import { overwriteEnteredDate } from '@/src/services/donations';
 import { showSaveFailure } from '@/src/utils/failure.utils';
 import { useAsyncAction } from './useAsyncAction';
 import { useRuntime } from './useRuntime';
@@ -14,17 +15,17 @@ interface HistorySectionState {
 }
 
 export function useHistorySection(): HistorySectionState {
-  const { donationsStore, dialog } = useRuntime();
-  const history = useStore(donationsStore);
+  const runtime = useRuntime();
+  const history = useStore(runtime.donationsStore);
 
   async function confirmAndRemove(): Promise<void> {
-    const isConfirmed = await confirmDestructiveAction(dialog, {
+    const isConfirmed = await confirmDestructiveAction(runtime.dialog, {
       title: 'Remove this date?',
       message: 'Your next eligible date may change.',
       confirmLabel: 'Remove',
     });
     if (isConfirmed) {
-      await donationsStore.updateState((current) => ({ ...current, enteredDate: null }));
+      await overwriteEnteredDate(runtime, null);
     }
   }
 

@@ -23,3 +23,11 @@ export function saveEnteredDate(runtime: Runtime, date: CalendarDate): Promise<v
     replaceEnteredDate(history, date, createDonationIdentity(runtime)),
   );
 }
+
+/** Unlike `saveEnteredDate`, it never keeps the previous date. Null removes the entered date. */
+export function overwriteEnteredDate(
+  { donationsStore }: Runtime,
+  enteredDate: CalendarDate | null,
+): Promise<void> {
+  return donationsStore.updateState((history) => ({ ...history, enteredDate }));
+}

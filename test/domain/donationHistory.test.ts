@@ -49,6 +49,12 @@ describe('the entered date', () => {
     expect(getNextEligibleDate(getDonationDates(history), 'female')).toBe('2027-04-01');
   });
 
+  it('reaches the cap when four dates are entered newest first', () => {
+    const history = enterDates(['2026-10-01', '2026-08-01', '2026-06-01', '2026-04-01']);
+
+    expect(getNextEligibleDate(getDonationDates(history), 'female')).toBe('2027-04-01');
+  });
+
   it('is kept when the new date is 56 days later', () => {
     expect(getDonationDates(enterDates(['2026-04-01', '2026-05-27']))).toEqual([
       '2026-05-27',
@@ -67,7 +73,7 @@ describe('the entered date', () => {
     },
   );
 
-  it.each(['2026-05-26', '2026-01-01'])('is corrected from 2026-04-01 to %s', (date) => {
+  it.each(['2026-05-26', '2026-02-05'])('is corrected from 2026-04-01 to %s', (date) => {
     expect(getDonationDates(enterDates(['2026-04-01', date]))).toEqual([date]);
   });
 });

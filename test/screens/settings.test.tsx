@@ -118,6 +118,50 @@ it('warns when the entered date is within 56 days of a Donation', async () => {
   expect(device.dialog.requestConfirmation.mock.lastCall[0].title).toBe('Less than 56 days apart');
 });
 
+it('corrects the entered date by 55 days without a question', async () => {
+  const device = await launchSettings({
+    history: createHistory([], { enteredDate: '2026-12-20' }),
+  });
+
+  await pickDate(/^Last donation date/, '2026-10-26');
+
+  expect(device.dialog.requestConfirmation).not.toHaveBeenCalled();
+});
+
+describe('a date picked 56 days before the entered date', () => {
+  async function pickEarlierDate({ isReplacementConfirmed }) {
+    const history = createHistory([], { enteredDate: '2026-12-20' });
+    const device = await launchSettings({ history });
+    device.dialog.requestConfirmation.mockResolvedValue(isReplacementConfirmed);
+    await pickDate(/^Last donation date/, '2026-10-25');
+    return device;
+  }
+
+  it('asks about the entered date', async () => {
+    const device = await pickEarlierDate({ isReplacementConfirmed: false });
+
+    expect(device.dialog.requestConfirmation.mock.calls).toMatchObject([
+      [{ title: 'Did you also donate on 20 December 2026?', cancelLabel: 'Yes, keep both' }],
+    ]);
+  });
+
+  it('keeps both dates unless the replacement is confirmed', async () => {
+    await pickEarlierDate({ isReplacementConfirmed: false });
+
+    expect(screen.getByText('2 donations so far')).toBeOnTheScreen();
+    expect(screen.getByText('You may donate again from 14 February 2027')).toBeOnTheScreen();
+  });
+
+  it('replaces the entered date when that is confirmed', async () => {
+    const device = await pickEarlierDate({ isReplacementConfirmed: true });
+
+    expect(readStoredData(device, 'donations')).toMatchObject({
+      donations: [],
+      enteredDate: '2026-10-25',
+    });
+  });
+});
+
 it('opens the privacy policy', async () => {
   const device = await launchSettings();
   await pressButton('About and privacy');
