@@ -16,7 +16,16 @@ async function createChannel(): Promise<void> {
   }
 }
 
+/** An Android user can turn off one channel, which the app's permission does not reflect. */
+async function isChannelBlocked(): Promise<boolean> {
+  const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
+  return channel?.importance === Notifications.AndroidImportance.NONE;
+}
+
 async function getPermission(): Promise<PermissionState> {
+  if (Platform.OS === 'android' && (await isChannelBlocked())) {
+    return 'blocked';
+  }
   return getPermissionState(await Notifications.getPermissionsAsync());
 }
 

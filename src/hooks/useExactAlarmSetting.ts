@@ -1,5 +1,5 @@
 import { AppState, Platform } from 'react-native';
-import { rescheduleReminders } from '@/src/services/reminderMaintenance';
+import { repairNotifications } from '@/src/services/reminderMaintenance';
 import { runInBackground } from '@/src/utils/background.utils';
 import { showLinkFailure } from '@/src/utils/failure.utils';
 import { useRuntime } from './useRuntime';
@@ -18,7 +18,7 @@ export function useExactAlarmSetting(): (() => void) | null {
     const subscription = AppState.addEventListener('change', (appState) => {
       if (appState === 'active') {
         subscription.remove();
-        runInBackground('reschedule reminders', rescheduleReminders(runtime));
+        runInBackground('repair notifications', repairNotifications(runtime));
       }
     });
     runtime.links.openExactAlarmSettings().catch(showLinkFailure);

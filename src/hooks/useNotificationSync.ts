@@ -14,7 +14,9 @@ export function useNotificationSync(): void {
   const { sex, notificationsAllowed, notifyWhenEligible } = useSettings();
 
   useEffect(() => {
-    runInBackground('repair notifications', repairNotifications(runtime));
+    if (isNotificationPermissionGranted !== null) {
+      runInBackground('repair notifications', repairNotifications(runtime));
+    }
   }, [runtime, isNotificationPermissionGranted]);
 
   useEffect(() => {

@@ -38,6 +38,15 @@ async function scheduleNotification(runtime: Runtime, fireAt: Date): Promise<voi
   }
 }
 
+/** The caller holds `notificationMutex`. */
+export async function rescheduleEligibilityNotification(runtime: Runtime): Promise<void> {
+  const stored = runtime.remindersStore.getState().eligibilityNotification;
+  if (stored && Date.parse(stored.fireAt) > runtime.clock.getTime()) {
+    await scheduleNotification(runtime, new Date(stored.fireAt));
+    await runtime.notifier.cancel(stored.notificationId);
+  }
+}
+
 /** Keeps at most one notification pending, for the morning of the next eligible date. */
 export function syncEligibilityNotification(runtime: Runtime): Promise<void> {
   const { notifier, remindersStore, clock, notificationMutex } = runtime;

@@ -1,6 +1,7 @@
 import { DAY_MS } from '@/src/constants/time';
 import { isReminderDue } from '@/src/domain/reminders';
 import type { Reminder } from '@/src/types/reminder.types';
+import { rescheduleEligibilityNotification } from './eligibilityNotification';
 import { replaceReminder } from './reminderNotifications';
 import { getPendingReminders } from './reminders';
 import type { Runtime } from './runtime';
@@ -29,39 +30,34 @@ export function updateReminderStates(runtime: Runtime): Promise<void> {
   });
 }
 
-/**
- * Makes the system's pending notifications match the stored ones. They differ after the process
- * was killed between the two writes, or after a phone-to-phone transfer.
- */
-export function repairNotifications(runtime: Runtime): Promise<void> {
-  const { notifier, remindersStore, notificationMutex } = runtime;
-  return notificationMutex.runExclusive(async () => {
-    const { reminders, eligibilityNotification } = remindersStore.getState();
-    const storedIds = reminders
-      .filter(({ state }) => state !== 'cancelled')
-      .map(({ notificationId }) => notificationId);
-    const pendingIds = await notifier.getPendingIds();
-
-    for (const pendingId of pendingIds) {
-      if (!storedIds.includes(pendingId) && pendingId !== eligibilityNotification?.notificationId) {
-        await notifier.cancel(pendingId);
-      }
+/** These remain when the process is killed between scheduling and storing. */
+async function cancelUnreferencedNotifications({
+  notifier,
+  remindersStore,
+}: Runtime): Promise<void> {
+  const { reminders, eligibilityNotification } = remindersStore.getState();
+  const storedIds = reminders
+    .filter(({ state }) => state !== 'cancelled')
+    .map(({ notificationId }) => notificationId);
+  for (const pendingId of await notifier.getPendingIds()) {
+    if (!storedIds.includes(pendingId) && pendingId !== eligibilityNotification?.notificationId) {
+      await notifier.cancel(pendingId);
     }
-    if ((await notifier.getPermission()) !== 'granted') {
-      return;
-    }
-    for (const reminder of getPendingReminders(runtime)) {
-      if (!pendingIds.includes(reminder.notificationId)) {
-        await replaceReminder(runtime, reminder, reminder.leadTimeHours);
-      }
-    }
-  });
+  }
 }
 
-export function rescheduleReminders(runtime: Runtime): Promise<void> {
+/**
+ * Schedules every stored notification again, even one that is reported as pending. Android drops
+ * alarms on a force stop or when exact alarms are revoked, and expo-notifications still lists them.
+ */
+export function repairNotifications(runtime: Runtime): Promise<void> {
   return runtime.notificationMutex.runExclusive(async () => {
-    for (const reminder of getPendingReminders(runtime)) {
-      await replaceReminder(runtime, reminder, reminder.leadTimeHours);
+    await cancelUnreferencedNotifications(runtime);
+    if ((await runtime.notifier.getPermission()) === 'granted') {
+      for (const reminder of getPendingReminders(runtime)) {
+        await replaceReminder(runtime, reminder, reminder.leadTimeHours);
+      }
+      await rescheduleEligibilityNotification(runtime);
     }
   });
 }

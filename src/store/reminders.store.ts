@@ -11,6 +11,11 @@ export function createRemindersStore(storage: KeyValueStorage): RemindersStore {
     storage,
     key: STORAGE_KEYS.reminders,
     schema: reminderDataSchema,
-    initialState: { reminders: [], notices: [], eligibilityNotification: null },
+    initialState: {
+      reminders: [],
+      notices: [],
+      eligibilityNotification: null,
+      wasPermissionRequested: false,
+    },
   });
 }

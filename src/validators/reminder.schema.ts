@@ -32,4 +32,5 @@ export const reminderDataSchema = z.object({
   eligibilityNotification: z
     .object({ notificationId: z.string(), fireAt: instantSchema })
     .nullable(),
+  wasPermissionRequested: z.boolean(),
 });

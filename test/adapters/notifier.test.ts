@@ -8,6 +8,7 @@ jest.mock('expo-notifications', () => ({
   ...jest.requireActual('expo-notifications/src/NotificationChannelManager.types'),
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
+  getNotificationChannelAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
   scheduleNotificationAsync: jest.fn(async () => 'notification-1'),
@@ -23,6 +24,7 @@ jest.mock('expo-notifications', () => ({
 const FIRE_AT = new Date('2027-01-09T08:00:00Z');
 
 beforeEach(() => {
+  Notifications.getNotificationChannelAsync.mockResolvedValue(null);
   Notifications.getPermissionsAsync.mockResolvedValue({ granted: true });
 });
 
@@ -67,6 +69,16 @@ it('reports a blocked permission without prompting', async () => {
 
   expect(await createNotifier().requestPermission()).toBe('blocked');
   expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
+});
+
+it('reports a channel that the user turned off on Android as a blocked permission', async () => {
+  Notifications.getNotificationChannelAsync.mockResolvedValue({
+    importance: Notifications.AndroidImportance.NONE,
+  });
+
+  expect(await createNotifier().getPermission()).toBe(
+    Platform.select({ android: 'blocked', ios: 'granted' }),
+  );
 });
 
 it('shows notifications while the app is in the foreground', async () => {

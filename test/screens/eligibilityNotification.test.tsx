@@ -32,6 +32,14 @@ describe('after opting in', () => {
     expect(getPendingFireTimes(device)).toEqual(['2027-01-26T08:00:00.000Z']);
   });
 
+  it('is scheduled again at launch, although it is reported as pending', async () => {
+    const [previousId] = await device.notifier.getPendingIds();
+
+    await relaunchApp(device);
+
+    expect(await device.notifier.getPendingIds()).toEqual([expect.not.stringMatching(previousId)]);
+  });
+
   it('follows a change of sex', async () => {
     await selectOption('Female');
 

@@ -33,15 +33,29 @@ it('leaves one notification after three lead times are tapped quickly', async ()
   expect(getPendingFireTimes(device)).toEqual(['2027-01-10T07:00:00.000Z']);
 });
 
-it('explains a denied permission and links to the system settings', async () => {
-  device.notifier.promptResult = 'blocked';
-  await openEventDetails();
-  await setReminder();
-  expect(screen.getByText('Notifications are off for DropBy')).toBeOnTheScreen();
+describe('a reminder whose permission prompt is refused', () => {
+  beforeEach(async () => {
+    device.notifier.promptResult = 'requestable';
+    await openEventDetails();
+    await setReminder();
+  });
 
-  await pressButton('Open settings');
+  it('shows an explanation', () => {
+    expect(screen.getByText('Notifications are off for DropBy')).toBeOnTheScreen();
+  });
 
-  expect(device.links.openSystemSettings).toHaveBeenCalled();
+  it('links to the system settings', async () => {
+    await pressButton('Open settings');
+
+    expect(device.links.openSystemSettings).toHaveBeenCalled();
+  });
+
+  it('leaves the toggle off after a relaunch', async () => {
+    await relaunchApp(device);
+    await openTab('Settings');
+
+    expect(screen.getByRole('switch', { name: 'Allow notifications' })).not.toBeChecked();
+  });
 });
 
 it('offers to turn notifications back on for a reminder', async () => {
@@ -67,6 +81,16 @@ it('shows the toggle as off once the system denies the permission', async () => 
 
 describe('a scheduled reminder', () => {
   beforeEach(() => setReminderForEvent());
+
+  it('is scheduled again at launch, although it is reported as pending', async () => {
+    const [{ id: previousId, fireAt }] = device.notifier.pendingNotifications;
+
+    await relaunchApp(device);
+
+    expect(device.notifier.pendingNotifications).toMatchObject([
+      { id: expect.not.stringMatching(previousId), fireAt },
+    ]);
+  });
 
   it('is cancelled from Settings', async () => {
     await openSettingsRow('Cancel reminder for City Hall');
