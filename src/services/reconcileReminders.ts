@@ -58,12 +58,16 @@ async function reconcileReminder(
 
 /**
  * `events` must come from a successful sync. Fired Reminders are included, because their donor
- * still plans to attend.
+ * still plans to attend. One failure does not stop the other Reminders.
  */
 export function reconcileReminders(runtime: Runtime, events: DonationEvent[]): Promise<void> {
   return runtime.notificationMutex.runExclusive(async () => {
+    const errors: unknown[] = [];
     for (const reminder of runtime.remindersStore.getState().reminders) {
-      await reconcileReminder(runtime, reminder, events);
+      await reconcileReminder(runtime, reminder, events).catch((error) => errors.push(error));
+    }
+    if (errors.length > 0) {
+      throw errors[0];
     }
   });
 }

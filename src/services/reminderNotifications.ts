@@ -64,11 +64,12 @@ export async function replaceReminder(
   }
 }
 
+/** Cancels first, so that a failed write cannot leave an outdated notification pending. */
 export async function deactivateReminder(
   runtime: Runtime,
   reminder: Reminder,
   change?: Notice['change'],
 ): Promise<void> {
-  await storeReminder(runtime, { ...reminder, state: 'cancelled' }, change);
   await runtime.notifier.cancel(reminder.notificationId);
+  await storeReminder(runtime, { ...reminder, state: 'cancelled' }, change);
 }

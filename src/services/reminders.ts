@@ -76,7 +76,8 @@ export function cancelReminder(runtime: Runtime, eventId: string): Promise<void>
 
 export function disableNotifications(runtime: Runtime): Promise<void> {
   return runtime.notificationMutex.runExclusive(async () => {
-    for (const reminder of getPendingReminders(runtime)) {
+    const { reminders } = runtime.remindersStore.getState();
+    for (const reminder of reminders.filter(({ state }) => state !== 'fired')) {
       await cancelReminderPermanently(runtime, reminder);
     }
     await runtime.settingsStore.saveSettings({ notificationsAllowed: false });

@@ -1,7 +1,7 @@
 import { saveDonation } from '@/src/services/donations';
 import { reconcileReminders } from '@/src/services/reconcileReminders';
 import { updateReminderStates } from '@/src/services/reminderMaintenance';
-import { cancelReminder, scheduleReminder } from '@/src/services/reminders';
+import { cancelReminder, disableNotifications, scheduleReminder } from '@/src/services/reminders';
 import { deleteUserData } from '@/src/services/userData';
 import { getPendingFireTimes } from '@/test/support/createTestDevice';
 import { createTestRuntime } from '@/test/support/createTestRuntime';
@@ -108,6 +108,25 @@ it('does not restore a reminder that the donor cancelled after a notice', async 
   await cancelReminder(runtime, event.id);
 
   await reconcileReminders(runtime, [event]);
+
+  expect(getPendingFireTimes(runtime)).toEqual([]);
+});
+
+it('does not restore a reminder after notifications were turned off and on', async () => {
+  await reconcileReminders(runtime, []);
+  await disableNotifications(runtime);
+  await runtime.settingsStore.saveSettings({ notificationsAllowed: true });
+
+  await reconcileReminders(runtime, [event]);
+
+  expect(getPendingFireTimes(runtime)).toEqual([]);
+});
+
+it('cancels the notification of every removed event when storage writes fail', async () => {
+  await scheduleReminder(runtime, { ...event, id: 'second' }, 24);
+  runtime.storage.shouldFailWrite = () => true;
+
+  await expect(reconcileReminders(runtime, [])).rejects.toThrow('Cannot write');
 
   expect(getPendingFireTimes(runtime)).toEqual([]);
 });
