@@ -35,9 +35,16 @@ export function useEventMap(): EventMapState {
 
   const events = useMemo(() => selectEvents(context, filters, 'date'), [context, filters]);
   const positions = useMemo(() => groupEventsByPosition(events), [events]);
+  const hasEvents = events.length > 0;
 
-  // A sync or an updated device position must not move a map that the user is looking at.
-  const overviewKey = JSON.stringify([originRevision, origin !== null, origin?.label, filters]);
+  // A sync or an updated device position must not move a map that already shows events.
+  const overviewKey = JSON.stringify([
+    originRevision,
+    origin !== null,
+    origin?.label,
+    filters,
+    hasEvents,
+  ]);
   const { camera, visibleRegion, moveCamera, setVisibleRegion } = useMapCamera(overviewKey, () =>
     getOverviewRegion(positions, origin, filters.filterDistanceKm),
   );
@@ -77,7 +84,7 @@ export function useEventMap(): EventMapState {
     context,
     origin,
     camera,
-    hasEvents: events.length > 0,
+    hasEvents,
     markers,
     selectedEvents,
     setVisibleRegion,

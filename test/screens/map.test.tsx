@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { advanceTime, launchApp, launchOnDevice } from '@/test/support/appLifecycle';
+import { advanceTime, launchApp, launchOnDevice, relaunchApp } from '@/test/support/appLifecycle';
 import { createTestDevice } from '@/test/support/createTestDevice';
 import { BERN, createEvent } from '@/test/support/fixtures';
 import { getListedEventNames, getTab, pressButton } from '@/test/support/userActions';
@@ -51,6 +51,18 @@ it('opens fitted to the events without an origin', async () => {
   await launchApp({ events: [createEvent(), bernEvent], position: null });
 
   expect(screen.getAllByRole('button', { name: /In 2 days$/ })).toHaveLength(2);
+});
+
+it('shows the nearest synced event when every cached event has ended', async () => {
+  const device = await launchApp({ events: [createEvent()] });
+  jest.setSystemTime(Date.parse('2027-03-08T09:00:00Z'));
+  device.server.events = [
+    createEvent({ siteName: 'Bern Library', ...BERN, startsAt: '2027-03-10T08:00:00Z' }),
+  ];
+
+  await relaunchApp(device);
+
+  expect(screen.getByRole('button', { name: /^Bern Library/ })).toBeOnTheScreen();
 });
 
 it('moves to a searched town', async () => {
