@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { EligibilityCard } from '@/src/components/donations/EligibilityCard';
 import { BottomSheet } from '@/src/components/ui/BottomSheet';
 import { ButtonPair } from '@/src/components/ui/ButtonPair';
+import { InlineBanner } from '@/src/components/ui/InlineBanner';
 import { ListRow } from '@/src/components/ui/ListRow';
 import { RowGroup } from '@/src/components/ui/RowGroup';
 import { Section } from '@/src/components/ui/Section';
@@ -20,8 +21,9 @@ export function RestorePreviewSheet({
   onConfirm,
   onCancel,
 }: RestorePreviewSheetProps): ReactElement {
-  const { backup, backupDonationCount, addedDonationCount, eligibility } = preview;
-  const exportDate = useDateFormatter().formatTimestamp(Date.parse(backup.exportedAt), 'date');
+  const { backup, backupDonationCount, addedDonationCount, dateConflicts, eligibility } = preview;
+  const { formatCalendarDate, formatTimestamp } = useDateFormatter();
+  const exportDate = formatTimestamp(Date.parse(backup.exportedAt), 'date');
   return (
     <BottomSheet
       title="Restore this backup?"
@@ -47,6 +49,15 @@ export function RestorePreviewSheet({
           description="Donations and settings already on this phone stay as they are."
         />
       </RowGroup>
+      {dateConflicts.map(({ donationId, currentDate, backupDate }) => (
+        <InlineBanner
+          key={donationId}
+          tone="warning"
+          icon="alert-circle-outline"
+          title={`Check your donation of ${formatCalendarDate(currentDate)}`}
+          message={`The backup has it on ${formatCalendarDate(backupDate)}. If that’s right, edit it in Settings.`}
+        />
+      ))}
       <Section title="After restoring">
         <EligibilityCard eligibility={eligibility} />
       </Section>

@@ -1,5 +1,6 @@
 import type { DonationHistory, DonationIdentity } from '@/src/types/donation.types';
 import type { StoredSettings } from '@/src/types/settings.types';
+import type { CalendarDate } from './calendarDate';
 import { addDateAsDonation } from './donationHistory';
 
 /**
@@ -25,6 +26,27 @@ export function mergeHistories(
     return addDateAsDonation(mergedHistory, backup.enteredDate, identity);
   }
   return mergedHistory;
+}
+
+export interface DateConflict {
+  donationId: string;
+  currentDate: CalendarDate;
+  backupDate: CalendarDate;
+}
+
+/** Returns the Donations that are in both histories with different dates. */
+export function findDateConflicts(
+  current: DonationHistory,
+  backup: DonationHistory,
+): DateConflict[] {
+  const backupDates = new Map(backup.donations.map(({ id, date }) => [id, date]));
+  return current.donations
+    .map(({ id, date }) => ({
+      donationId: id,
+      currentDate: date,
+      backupDate: backupDates.get(id) ?? date,
+    }))
+    .filter(({ currentDate, backupDate }) => currentDate !== backupDate);
 }
 
 /** Values in `current` win, except that favourite sites are combined. */

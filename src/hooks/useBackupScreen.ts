@@ -5,6 +5,7 @@ import { showSaveFailure, showShareFailure } from '@/src/utils/failure.utils';
 import { triggerHaptic } from '@/src/utils/haptics.utils';
 import type { Backup } from '@/src/validators/backup.schema';
 import { useAsyncAction } from './useAsyncAction';
+import { useDisclosure } from './useDisclosure';
 import { useRuntime } from './useRuntime';
 
 export type RestoreOutcome = BackupProblem | 'restored';
@@ -20,6 +21,7 @@ interface BackupScreenState {
 
 export function useBackupScreen(): BackupScreenState {
   const runtime = useRuntime();
+  const previewSheet = useDisclosure();
   const [preview, setPreview] = useState<RestorePreview | null>(null);
   const [outcome, setOutcome] = useState<RestoreOutcome | null>(null);
 
@@ -35,22 +37,23 @@ export function useBackupScreen(): BackupScreenState {
       setOutcome(result.problem);
     } else {
       setPreview(previewRestore(runtime, result.backup));
+      previewSheet.open();
     }
   }
 
   async function confirmRestore(backup: Backup): Promise<void> {
     await restoreBackup(runtime, backup);
     triggerHaptic('success');
-    setPreview(null);
+    previewSheet.close();
     setOutcome('restored');
   }
 
   return {
-    preview,
+    preview: previewSheet.isOpen ? preview : null,
     outcome,
     exportFile: useAsyncAction(() => exportBackup(runtime), showShareFailure).run,
     chooseFile: useAsyncAction(chooseFile, () => setOutcome('unreadable')).run,
     confirmRestore: useAsyncAction(confirmRestore, showSaveFailure).run,
-    cancelRestore: () => setPreview(null),
+    cancelRestore: previewSheet.close,
   };
 }

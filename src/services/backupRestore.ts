@@ -1,4 +1,9 @@
-import { mergeHistories, mergeSettings } from '@/src/domain/backupMerge';
+import {
+  type DateConflict,
+  findDateConflicts,
+  mergeHistories,
+  mergeSettings,
+} from '@/src/domain/backupMerge';
 import { getLocalDate } from '@/src/domain/calendarDate';
 import { getDonationDates, getHistoryEntries } from '@/src/domain/donationHistory';
 import { type Eligibility, getEligibility } from '@/src/domain/eligibility';
@@ -13,6 +18,7 @@ export interface RestorePreview {
   backup: Backup;
   backupDonationCount: number;
   addedDonationCount: number;
+  dateConflicts: DateConflict[];
   /** The donor's eligibility after the restore. */
   eligibility: Eligibility;
 }
@@ -25,6 +31,7 @@ export function previewRestore(runtime: Runtime, backup: Backup): RestorePreview
     backup,
     backupDonationCount: getHistoryEntries(backup.history).length,
     addedDonationCount: getHistoryEntries(mergedHistory).length - getHistoryEntries(history).length,
+    dateConflicts: findDateConflicts(history, backup.history),
     eligibility: getEligibility(
       getDonationDates(mergedHistory),
       applyDefaultSettings(mergedSettings).sex,

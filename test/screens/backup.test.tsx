@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import backup from '@/test/fixtures/backup-v1.json';
 import { launchApp } from '@/test/support/appLifecycle';
 import { getPendingFireTimes, readStoredData } from '@/test/support/createTestDevice';
@@ -45,6 +45,26 @@ describe('on a phone with its own history', () => {
     await chooseBackupFile(device, backupText);
 
     expect(screen.getByText('3 donations will be added')).toBeOnTheScreen();
+  });
+
+  it('names a donation that has another date in the backup', async () => {
+    const donations = [{ ...history.donations[0], date: '2026-12-20' }];
+
+    await chooseBackupFile(
+      device,
+      JSON.stringify({ ...backup, history: { ...history, donations } }),
+    );
+
+    expect(screen.getByText('Check your donation of 1 January 2025')).toBeOnTheScreen();
+    expect(screen.getByText(/^The backup has it on 20 December 2026/)).toBeOnTheScreen();
+  });
+
+  it('closes the preview when a link opens another screen', async () => {
+    await chooseBackupFile(device, backupText);
+
+    await act(async () => device.links.subscribeToUrls.mock.lastCall[0]('dropby://events/1'));
+
+    expect(screen.queryByText('Restore this backup?', { includeHiddenElements: true })).toBeNull();
   });
 
   it('schedules the restored eligibility notification', async () => {
