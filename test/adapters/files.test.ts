@@ -17,6 +17,8 @@ function mockPickedFile() {
   return file;
 }
 
+afterEach(() => jest.restoreAllMocks());
+
 it('shares JSON as a named local file', async () => {
   await files.shareJsonFile('backup.json', '{"a":1}');
 
@@ -49,11 +51,15 @@ it('reads a picked file', async () => {
   expect([byteCount, await readText()]).toEqual([7, '{"a":1}']);
 });
 
-it('deletes the copy that iOS picks, and never the original that Android picks', async () => {
+it.each([
+  { outcome: 'deletes the copy', platform: 'ios', shouldExist: false },
+  { outcome: 'keeps the original', platform: 'android', shouldExist: true },
+])('$outcome that $platform picks', async ({ platform, shouldExist }) => {
+  jest.replaceProperty(Platform, 'OS', platform);
   const file = mockPickedFile();
   await files.pickFile();
 
   await files.deleteTemporaryFiles();
 
-  expect(file.exists).toBe(Platform.OS === 'android');
+  expect(file.exists).toBe(shouldExist);
 });

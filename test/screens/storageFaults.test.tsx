@@ -99,3 +99,14 @@ it('reports a failed "Delete all my data"', async () => {
 
   expect(screen.getByText('We couldn’t delete everything')).toBeOnTheScreen();
 });
+
+it('deletes the history even when temporary files cannot be deleted', async () => {
+  const device = await launchApp({ history });
+  await openTab('Settings');
+  device.files.deleteTemporaryFiles.mockRejectedValue(new Error('Cannot delete'));
+
+  await pressButton('Delete all my data');
+
+  expect(readStoredData(device, 'donations')).toBeUndefined();
+  expect(screen.getByText('We couldn’t delete everything')).toBeOnTheScreen();
+});
