@@ -19,13 +19,20 @@ export interface BuildConfig {
   hasMapsKey: boolean;
 }
 
+/** On a phone, localhost is the phone. In development the API runs on Metro's host. */
+function getDevelopmentApiUrl(port: number): string {
+  const metroHost = Constants.expoConfig?.hostUri?.replace(/:\d+$/, '');
+  if (!metroHost) {
+    throw new Error('Missing API_URL: a build that runs without Metro needs it at build time');
+  }
+  return `http://${metroHost}:${port}`;
+}
+
 export function readBuildConfig(): BuildConfig {
   const { expoConfig } = Constants;
   const extra = extraSchema.parse(expoConfig?.extra);
-  // On a phone, localhost is the phone. In development the API runs on Metro's host.
-  const metroHost = expoConfig?.hostUri?.replace(/:\d+$/, '') ?? 'localhost';
   return {
-    apiUrl: extra.apiUrl ?? `http://${metroHost}:${extra.developmentApiPort}`,
+    apiUrl: extra.apiUrl ?? getDevelopmentApiUrl(extra.developmentApiPort),
     appVersion: expoConfig?.version ?? '',
     appLink: extra.appLink ?? null,
     privacyPolicyUrl: extra.privacyPolicyUrl ?? null,

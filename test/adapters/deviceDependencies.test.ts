@@ -32,6 +32,13 @@ it('prefers a configured API URL', () => {
   expect(readBuildConfig().apiUrl).toBe('https://api.example.org');
 });
 
+it('names API_URL when a build has neither it nor Metro', () => {
+  setExpoConfig({});
+  delete Constants.expoConfig.hostUri;
+
+  expect(readBuildConfig).toThrow('Missing API_URL');
+});
+
 it('provides no map without a Maps key for the platform', () => {
   setExpoConfig({ hasMapsKey: { ios: true, android: true, [Platform.OS]: false } });
 
