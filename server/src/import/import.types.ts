@@ -44,6 +44,13 @@ export interface ImportRecord {
   timeZone?: string | null;
 }
 
+/** A cancelled row without an id. */
+export interface Cancellation {
+  siteDayKey: string;
+  /** Absent when the row has no valid hours. */
+  startTimestamp?: number;
+}
+
 /** The validated content of one source. */
 export interface ImportBatch<ContentRecord extends ImportRecord = ImportRecord> {
   records: ContentRecord[];
@@ -51,10 +58,9 @@ export interface ImportBatch<ContentRecord extends ImportRecord = ImportRecord> 
   notices: string[];
   /** True when the absence of a record does not show that it was deleted. */
   isTruncated?: boolean;
-  /** Ids of the events that the source marks as cancelled. */
+  /** Ids of the cancelled rows that have one. */
   cancelledIds?: string[];
-  /** The site and day of each cancelled row that has no id, and so may not identify one event. */
-  cancelledSiteDayKeys?: string[];
+  cancellations?: Cancellation[];
   /** Published news older than this timestamp stays, although the source no longer lists it. */
   retainBefore?: number;
 }

@@ -14,9 +14,14 @@ interface ImportEnvironment extends DatabaseAccess {
 }
 
 /** A source without any valid row has a systematic problem, such as a missing --time-zone. */
-function assertSomeRowIsValid({ records, skippedRows, cancelledIds = [] }: ImportBatch): void {
+function assertSomeRowIsValid(batch: ImportBatch): void {
+  const { records, skippedRows, cancelledIds = [], cancellations = [] } = batch;
+  const hasValidRow =
+    records.length > 0 ||
+    cancelledIds.length > 0 ||
+    cancellations.some(({ startTimestamp }) => startTimestamp !== undefined);
   const [firstRow] = skippedRows;
-  if (firstRow && records.length === 0 && cancelledIds.length === 0) {
+  if (firstRow && !hasValidRow) {
     throw new Error(`The source has no valid row; ${firstRow.label}: ${firstRow.problem}`);
   }
 }

@@ -127,6 +127,16 @@ describe('the events of one site and day', () => {
       expect(log).toContain('0 added, 0 changed, 0 removed, 2 unchanged');
     });
   });
+
+  it('keep the id of a moved afternoon beside a morning that was added and cancelled', async () => {
+    await importContent(createRows('14-18'));
+    const expectedId = await selectAfternoonId();
+    await importContent(createRows('9-12', '14-18'));
+
+    await importContent(createCsv({ hours: '9-12', status: 'cancelled' }, { hours: '15-18' }));
+
+    expect(await selectAfternoonId()).toBe(expectedId);
+  });
 });
 
 describe('a renamed site', () => {

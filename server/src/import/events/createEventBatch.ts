@@ -14,7 +14,7 @@ import type {
   InvalidEventRow,
   LocatedDraft,
 } from './event.types';
-import { listCancelledSiteDayKeys } from './listCancelledSiteDayKeys';
+import { listCancellations } from './listCancellations';
 import { isLocated, locateDrafts } from './locateDrafts';
 import { parseStatus } from './parseStatus';
 import { getSiteName } from './sites';
@@ -70,6 +70,7 @@ export async function createEventBatch(
   const { drafts, invalidRows, cancelledIds } = validateRows(rows, dateOrder, options);
   assertRecordCount(drafts.reduce((count, draft) => count + draft.periods.length, 0));
 
+  // A dry run without a database takes the coordinates of complete rows unchecked.
   const results =
     hasDatabase || !drafts.every(isLocated)
       ? await runWithPool((pool, config) => locateDrafts(drafts, pool, config.defaultCountryCode))
@@ -105,7 +106,7 @@ export async function createEventBatch(
     ],
     notices: [...parsedSource.notices, ...notices, ...historyNotices],
     isTruncated: parsedSource.isTruncated,
-    cancelledIds: [...cancelledIds, ...cancelledRecords.map(({ id }) => id)],
-    cancelledSiteDayKeys: listCancelledSiteDayKeys(cancelledRecords, invalidRows, dateOrder),
+    cancelledIds,
+    cancellations: listCancellations(cancelledRecords, invalidRows, dateOrder),
   };
 }

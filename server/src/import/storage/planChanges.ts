@@ -1,3 +1,4 @@
+import { groupBy } from '../../groupBy';
 import type { ImportBatch, ImportRecord, SkippedRow } from '../import.types';
 import { getRecordSiteDayKey, getSiteKey } from '../events/sites';
 import { getBaseId } from '../recordIds';
@@ -42,7 +43,16 @@ function findRecordsAtSkippedSites(
 /** Decides which records of a source `batch` replaces, removes or leaves as they are. */
 export function planChanges(publishedRecords: PublishedRecord[], batch: ImportBatch): ChangePlan {
   const { skippedRows, retainBefore = -Infinity } = batch;
-  const cancelledIds = new Set(batch.cancelledIds);
+  const cancellationsByDay = groupBy(batch.cancellations ?? [], ({ siteDayKey }) => siteDayKey);
+  const cancelledRecords = publishedRecords.filter((record) =>
+    cancellationsByDay
+      .get(getRecordSiteDayKey(record))
+      ?.some(({ startTimestamp }) => startTimestamp === record.startsAt?.getTime()),
+  );
+  const cancelledIds = new Set([
+    ...(batch.cancelledIds ?? []),
+    ...cancelledRecords.map(({ id }) => id),
+  ]);
   const recordsAtSkippedSites = findRecordsAtSkippedSites(publishedRecords, skippedRows);
   const reservedIds = new Set([...cancelledIds, ...recordsAtSkippedSites.map(({ id }) => id)]);
   const records = reusePublishedIds(batch.records, publishedRecords, reservedIds);
@@ -64,9 +74,9 @@ export function planChanges(publishedRecords: PublishedRecord[], batch: ImportBa
   const removedRecords = publishedRecords.filter(
     (record) => !incomingIds.has(record.id) && !isRetained(record),
   );
-  const cancelledSiteDayKeys = new Set(batch.cancelledSiteDayKeys);
+  // A cancellation without a start explains any removal on its day.
   const isCancelled = (record: PublishedRecord): boolean =>
-    matchesId(cancelledIds, record) || cancelledSiteDayKeys.has(getRecordSiteDayKey(record));
+    matchesId(cancelledIds, record) || cancellationsByDay.has(getRecordSiteDayKey(record));
   return {
     recordsToWrite: records.filter((record) => !matchesId(retainedDayIds, record)),
     idsToRemove: removedRecords.map((record) => record.id),
