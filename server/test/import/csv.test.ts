@@ -141,6 +141,7 @@ describe('columns', () => {
     { venue: 'Town Hall - cancelled due to snow' },
     { venue: 'Town Hall (cancelled - snow)' },
     { venue: 'Town Hall CANCELLED' },
+    { venue: 'YMCA CANCELLED' },
     { hours: 'cancelled' },
     { status: 'private' },
     { cancelled: 'x' },
@@ -155,6 +156,7 @@ describe('columns', () => {
     'Town Hall - postponed (from 1 March)',
     'Town Hall (not cancelled)',
     'Town Hall NOT CANCELLED',
+    'LIBRARY IF THE FAIR IS CANCELLED',
     'Library (Town Hall CANCELLED)',
     'Library if the fair is cancelled',
   ])('publishes the venue "%s"', async (venue) => {

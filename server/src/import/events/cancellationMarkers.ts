@@ -8,8 +8,8 @@ const CANCELLATION_MARKERS = [
   new RegExp(String.raw`^${PUNCTUATION}${KEYWORD}\b(?! from)`, 'iu'),
   // Such as "Town Hall (postponed)" or "Town Hall - cancelled due to snow".
   new RegExp(`${SEPARATOR} ?${KEYWORD}(${PUNCTUATION}|${REASON})$`, 'iu'),
-  // In "Town Hall CANCELLED", only the capitals set the word apart from a sentence.
-  /(?<=[\p{Ll}\d])(?<!\b[Nn]ot) (CANCELL?ED|POSTPONED)!*$/u,
+  // Without a separator, the word must be in capitals and not negated or conditional.
+  / (CANCELL?ED|POSTPONED)!*$(?<!\b([Nn]ot|NOT|[Ii]f|IF) .*)/,
 ];
 
 export function hasCancellationMarker(text: string): boolean {
