@@ -51,6 +51,7 @@ describe.each([
   it.each([
     ['an empty file', '', /has no|expected an OpenAddresses CSV header/],
     ['an HTML page', '<!doctype html>\n<title>Not found</title>', /GeoNames|OpenAddresses/],
+    ['CR line endings', text.replaceAll('\n', '\r'), /expected LF or CRLF line endings/],
     ['an archive', gzipSync(text), /expected UTF-8 text/],
     ['a Latin-1 file', Buffer.from(text, 'latin1'), /expected UTF-8 text/],
     ['a truncated last row', `${text}\n12`, /Invalid row \d+: expected .*columns/],

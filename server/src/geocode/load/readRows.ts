@@ -48,6 +48,9 @@ export async function* readRows(filePath: string, dialect: Dialect): AsyncGenera
           `Invalid row ${rowNumber}: expected UTF-8 text. Extract the file if it is an archive, or save it as UTF-8.`,
         );
       }
+      if (rowNumber === 1 && rawCells.join('').trim().includes('\r')) {
+        throw new Error('Invalid row 1: expected LF or CRLF line endings, received CR');
+      }
       const syntaxError = errors.find((error) => error.row === index);
       if (syntaxError) {
         throw new Error(`Invalid row ${rowNumber}: ${syntaxError.message}`);
